@@ -1,0 +1,18 @@
+import Database from "better-sqlite3";
+
+/** The `sqlite` adapter on better-sqlite3, for tests and benchmarks. */
+export function createNodeSqlite(filePath = ":memory:") {
+  return {
+    async openConnection() {
+      const connection = new Database(filePath);
+      // better-sqlite3 enables foreign keys by default and expo-sqlite does not.
+      connection.pragma("foreign_keys = OFF");
+      return {
+        execute: async (sql) => void connection.exec(sql),
+        run: async (sql, params) => void connection.prepare(sql).run(params),
+        getAll: async (sql, params) => connection.prepare(sql).all(params),
+        close: async () => void connection.close(),
+      };
+    },
+  };
+}
