@@ -1,4 +1,15 @@
+import { existsSync, renameSync } from "node:fs";
+
 import Database from "better-sqlite3";
+
+const FILE_SUFFIXES = ["-wal", "-shm", "-journal", ""];
+
+function findUnusedDamagedPath(filePath) {
+  for (let number = 1; ; number += 1) {
+    const damagedPath = `${filePath}.damaged-${number}`;
+    if (!FILE_SUFFIXES.some((suffix) => existsSync(damagedPath + suffix))) return damagedPath;
+  }
+}
 
 /** The `sqlite` adapter on better-sqlite3, for tests and benchmarks. */
 export function createNodeSqlite(filePath = ":memory:") {
@@ -13,6 +24,13 @@ export function createNodeSqlite(filePath = ":memory:") {
         getAll: async (sql, params) => connection.prepare(sql).all(params),
         close: async () => void connection.close(),
       };
+    },
+
+    async setAsideDatabase() {
+      const damagedPath = findUnusedDamagedPath(filePath);
+      for (const suffix of FILE_SUFFIXES) {
+        if (existsSync(filePath + suffix)) renameSync(filePath + suffix, damagedPath + suffix);
+      }
     },
   };
 }

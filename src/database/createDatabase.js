@@ -1,14 +1,16 @@
 import { RuleError } from "@/errors/RuleError";
 
+// expo-sqlite's errors carry SQLite's message but not its result code.
+const DAMAGE_MESSAGE =
+  /disk image is malformed|malformed database schema|not a database|unsupported file format/i;
+
 function toStorageError(error) {
   if (/disk is full/i.test(error.message)) return new RuleError("STORAGE_FULL", error.message);
-  if (/malformed|not a database/i.test(error.message)) {
-    return new RuleError("DATABASE_DAMAGED", error.message);
-  }
+  if (DAMAGE_MESSAGE.test(error.message)) return new RuleError("DATABASE_DAMAGED", error.message);
   return new RuleError("STORAGE_FAILED", error.message);
 }
 
-function rethrowAsStorageError(error) {
+export function rethrowAsStorageError(error) {
   throw toStorageError(error);
 }
 

@@ -1,0 +1,51 @@
+import { COLLECTION_NAMES, RECORD_CHUNK_SIZE } from "@/constants/archive";
+import { buildSelectList, insertRecords } from "@/repositories/recordRepository";
+import { ALIQUOTS, BOXES, CUSTODY_EVENTS, FREEZERS, RACKS, SAMPLES } from "@/repositories/tables";
+import { splitIntoChunks } from "@/utils/chunks";
+
+// Reads and writes of the whole inventory, for export and restore.
+
+export const COLLECTION_TABLES = {
+  freezers: FREEZERS,
+  racks: RACKS,
+  boxes: BOXES,
+  samples: SAMPLES,
+  aliquots: ALIQUOTS,
+  events: CUSTODY_EVENTS,
+};
+
+const APPEND_ONLY_TRIGGER_NAME = "custody_events_reject_delete";
+
+export function countAllRecords(executor) {
+  const counts = COLLECTION_NAMES.map(
+    (name) => `(SELECT count(*) FROM ${COLLECTION_TABLES[name].name}) AS ${name}`,
+  );
+  return executor.getFirst(`SELECT ${counts.join(", ")}`);
+}
+
+/** Returns the next records in insertion order, each with the `rowid` to continue from. */
+export function findRecordChunk(executor, collectionName, afterRowid) {
+  const table = COLLECTION_TABLES[collectionName];
+  return executor.getAll(
+    `SELECT rowid AS rowid, ${buildSelectList(table)} FROM ${table.name}
+     WHERE rowid > ? ORDER BY rowid LIMIT ?`,
+    [afterRowid, RECORD_CHUNK_SIZE],
+  );
+}
+
+/** The only write that removes custody events. A rollback restores the trigger with the rows. */
+export async function replaceAllRecords(transaction, inventory) {
+  const trigger = await transaction.getFirst("SELECT sql FROM sqlite_schema WHERE name = ?", [
+    APPEND_ONLY_TRIGGER_NAME,
+  ]);
+  await transaction.execute(`DROP TRIGGER ${APPEND_ONLY_TRIGGER_NAME}`);
+  for (const name of [...COLLECTION_NAMES].reverse()) {
+    await transaction.execute(`DELETE FROM ${COLLECTION_TABLES[name].name}`);
+  }
+  for (const name of COLLECTION_NAMES) {
+    for (const records of splitIntoChunks(inventory[name], RECORD_CHUNK_SIZE)) {
+      await insertRecords(transaction, COLLECTION_TABLES[name], records);
+    }
+  }
+  await transaction.execute(trigger.sql);
+}
