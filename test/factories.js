@@ -5,7 +5,7 @@ import { createFreezer } from "@/services/freezerService";
 import { createAliquots } from "@/services/intakeService";
 import { createRack } from "@/services/rackService";
 import { createSample } from "@/services/sampleService";
-import { parseCellLabel } from "@/utils/cell";
+import { listCells, parseCellLabel } from "@/utils/cell";
 
 // Each factory goes through the real service and creates any parent that it is not given.
 
@@ -43,4 +43,15 @@ export async function createTestAliquot(
   if (status === "out") await checkOutAliquots(context, { aliquotIds: [id], holder, dueAt });
   if (status === "consumed") await consumeAliquots(context, { aliquotIds: [id] });
   return getAliquot(context, { aliquotId: id });
+}
+
+/** Fills the first `count` cells of `box` with aliquots of one sample, and returns them. */
+export async function createTestBatch(context, { box, sample, count }) {
+  return createAliquots(context, {
+    boxId: box.id,
+    sampleId: (sample ?? (await createTestSample(context))).id,
+    cells: listCells(box).slice(0, count),
+    volume: 200,
+    volumeUnit: "µL",
+  });
 }

@@ -12,7 +12,7 @@ import { assertContainerEmpty, insertContainerMoveEvents } from "@/services/cont
 import { assertCanCreate } from "@/services/planService";
 import { requireRack } from "@/services/rackService";
 import { getTimestamp } from "@/services/serviceContext";
-import { formatCellLabel, isCellInBox } from "@/utils/cell";
+import { formatCellLabel, isCellInBox, isIndexInRange } from "@/utils/cell";
 import { sortByPosition } from "@/utils/path";
 import { parseInput } from "@/validation/parseInput";
 import { boxSchema } from "@/validation/recordSchemas";
@@ -28,7 +28,7 @@ async function requireBox(executor, context, boxId) {
 
 function assertSlotFree(rack, slotIndex) {
   const params = { slotNumber: slotIndex + 1, rackName: rack.name };
-  if (slotIndex < 0 || slotIndex >= rack.slotCount) {
+  if (!isIndexInRange(slotIndex, rack.slotCount)) {
     throw new RuleError("SLOT_OUTSIDE_RACK", `rack ${rack.id} has no slot ${slotIndex}`, params);
   }
   if (rack.usedSlotIndexes.includes(slotIndex)) {
@@ -62,6 +62,7 @@ export function listBoxes(context) {
 
 /** Returns the boxes that exist, in the order of `boxIds`, with their thumbnail cells. */
 export async function loadBoxesWithThumbnails(executor, context, boxIds) {
+  if (boxIds.length === 0) return [];
   const boxes = await findBoxSummariesByIds(executor, boxIds, getTimestamp(context));
   boxes.sort((first, second) => boxIds.indexOf(first.id) - boxIds.indexOf(second.id));
   return addThumbnailCells(executor, boxes);
@@ -93,7 +94,7 @@ export function updateBox(context, { boxId, ...input }) {
     assertAliquotsFit(box);
     await assertBarcodeAvailable(transaction, box.barcode, boxId);
     await updateRecords(transaction, BOXES, [box]);
-    return box;
+    return requireBox(transaction, context, boxId);
   });
 }
 

@@ -23,8 +23,12 @@ export function isSameCell(first, second) {
   return first.row === second.row && first.col === second.col;
 }
 
+export function isIndexInRange(index, length) {
+  return Number.isInteger(index) && index >= 0 && index < length;
+}
+
 export function isCellInBox({ row, col }, box) {
-  return row >= 0 && row < box.rows && col >= 0 && col < box.cols;
+  return isIndexInRange(row, box.rows) && isIndexInRange(col, box.cols);
 }
 
 /** Returns every cell of `box` in row-major order. */

@@ -1,7 +1,7 @@
 import { RuleError } from "@/errors/RuleError";
 import { foldText } from "@/utils/text";
 
-const TEMPERATURE = /^([+-]?)\s*(\d+(?:[.,]\d+)?)\s*°?\s*c?$/;
+const TEMPERATURE = /^([+-]?)\s*(\d*[.,]?\d+)\s*°?\s*c?$/;
 
 /** Returns the degrees Celsius in `text`, or null if it is blank. Any dash is a minus sign. */
 export function parseTemperature(text) {

@@ -1,5 +1,6 @@
 const FOLDED_LETTERS = { μ: "u", ß: "ss", ø: "o", ł: "l", đ: "d", ı: "i", ς: "σ" };
-const SORT_KEY_DIGIT_COUNT = 12;
+// SQLite limits a statement's terms. No name has this many words, so the rest can be ignored.
+const MAX_SEARCH_WORD_COUNT = 100;
 
 /** Returns the form in which text is searched: without case, accents or typographic variants. */
 export function foldText(text) {
@@ -25,12 +26,18 @@ export function buildSearchText(...values) {
 export function splitSearchWords(text) {
   const phrase = foldText(text);
   const words = [...new Set(phrase.split(/[ ,/]+/))].filter(Boolean);
-  return words.length === 0 && phrase !== "" ? [phrase] : words;
+  return words.length === 0 && phrase !== "" ? [phrase] : words.slice(0, MAX_SEARCH_WORD_COUNT);
+}
+
+/** Prefixes the digit count, so that a longer number sorts after a shorter one. */
+function encodeNumber(digits) {
+  const significantDigits = digits.replace(/^0+/, "");
+  return `${String(significantDigits.length).padStart(3, "0")}${significantDigits}`;
 }
 
 /** Returns a key whose binary order is the natural order of names: "Box 2" before "Box 10". */
 export function buildSortKey(text) {
-  return foldText(text).replace(/\d+/g, (digits) => digits.padStart(SORT_KEY_DIGIT_COUNT, "0"));
+  return foldText(text).replace(/\d+/g, encodeNumber);
 }
 
 /** Returns a sorted copy of `records`; `getNames` gives the names to order by, outermost first. */

@@ -7,13 +7,18 @@ import { normalizeBarcode } from "@/utils/barcode";
 
 const LINE_CONTROL_CHARACTERS = /[\u0000-\u001f\u007f\u2028\u2029]+/g;
 const NOTES_CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
+const VISIBLE_CHARACTER = /[^\s\ufe0f\u00ad\u200b-\u200f\u2060]/;
+
+function trimToNull(text) {
+  return VISIBLE_CHARACTER.test(text) ? text.trim() : null;
+}
 
 function normalizeLine(text) {
-  return text.replace(LINE_CONTROL_CHARACTERS, " ").trim() || null;
+  return trimToNull(text.replace(LINE_CONTROL_CHARACTERS, " "));
 }
 
 function normalizeNotes(text) {
-  return text.replace(NOTES_CONTROL_CHARACTERS, "").trim() || null;
+  return trimToNull(text.replace(NOTES_CONTROL_CHARACTERS, ""));
 }
 
 function createTextSchema(normalize, limit) {
