@@ -1,7 +1,7 @@
 import { buildSelectList, IN_JSON_ARRAY } from "@/repositories/recordRepository";
 import { BOXES, FREEZERS, RACKS } from "@/repositories/tables";
 
-export const BOXES_WITH_PARENTS = `boxes
+const BOXES_WITH_PARENTS = `boxes
   JOIN racks ON racks.id = boxes.rack_id
   JOIN freezers ON freezers.id = racks.freezer_id`;
 
@@ -53,9 +53,10 @@ export async function findBoxById(executor, boxId) {
   return (await findBoxesByIds(executor, [boxId]))[0] ?? null;
 }
 
-export function findBoxByPath(executor, boxPath) {
-  return executor.getFirst(
-    `SELECT boxes.id FROM ${BOXES_WITH_PARENTS}
+/** Names are not unique, so several boxes can have the same path. */
+export function findBoxesByPath(executor, boxPath) {
+  return executor.getAll(
+    `SELECT ${buildSelectList(BOXES)} FROM ${BOXES_WITH_PARENTS}
      WHERE freezers.name || ' / ' || racks.name || ' / ' || boxes.name = ?`,
     [boxPath],
   );

@@ -2,21 +2,29 @@ import { buildSelectList } from "@/repositories/recordRepository";
 import { buildContainsCondition } from "@/repositories/sqlConditions";
 import { SAMPLES } from "@/repositories/tables";
 
+// "P-12" and "p-12" share a sort key, so `project` itself keeps each group's samples together.
 const SAMPLE_ORDERS = {
-  name: "sort_key",
-  project: "project_sort_key NULLS LAST, sort_key",
+  name: "sort_key, id",
+  project: "project_sort_key NULLS LAST, project, sort_key, rowid",
   recent: "last_used_at DESC, rowid DESC",
 };
 
-/** Returns the samples that match all `words`, each with its count of stored aliquots. */
-export function findSampleSummaries(executor, { words, order, limit, offset }) {
+/**
+ * Returns the samples that match all `words`, each with its count of stored aliquots. If `phrase`
+ * is given, those that contain it come first.
+ */
+export function findSampleSummaries(executor, { words, phrase, order, limit, offset }) {
   const condition = buildContainsCondition("search_text", words);
+  const phraseOrder = phrase
+    ? { sql: "instr(search_text, ?) = 0,", params: [phrase] }
+    : { sql: "", params: [] };
   return executor.getAll(
     `SELECT ${buildSelectList(SAMPLES)},
             (SELECT count(*) FROM aliquots WHERE sample_id = samples.id AND status <> 'consumed')
               AS storedCount
-     FROM samples WHERE ${condition.sql} ORDER BY ${SAMPLE_ORDERS[order]} LIMIT ? OFFSET ?`,
-    [...condition.params, limit, offset],
+     FROM samples WHERE ${condition.sql}
+     ORDER BY ${phraseOrder.sql} ${SAMPLE_ORDERS[order]} LIMIT ? OFFSET ?`,
+    [...condition.params, ...phraseOrder.params, limit, offset],
   );
 }
 

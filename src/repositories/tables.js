@@ -15,7 +15,10 @@ export const FREEZERS = {
     createdAt: "created_at",
     updatedAt: "updated_at",
   },
-  derivedColumns: { search_text: (freezer) => foldText(freezer.name) },
+  derivedColumns: {
+    search_text: (freezer) => foldText(freezer.name),
+    sort_key: (freezer) => buildSortKey(freezer.name),
+  },
 };
 
 export const RACKS = {
@@ -27,7 +30,10 @@ export const RACKS = {
     slotCount: "slot_count",
     createdAt: "created_at",
   },
-  derivedColumns: { search_text: (rack) => foldText(rack.name) },
+  derivedColumns: {
+    search_text: (rack) => foldText(rack.name),
+    sort_key: (rack) => buildSortKey(rack.name),
+  },
 };
 
 export const BOXES = {
@@ -68,7 +74,7 @@ export const SAMPLES = {
   },
   derivedColumns: {
     barcode_key: (sample) => getBarcodeKey(sample.barcode),
-    // The name comes last, so that appending an aliquot's search text yields the aliquot's name.
+    // The name comes last, so that a search can append "aliquot" and an aliquot's search text.
     search_text: (sample) =>
       buildSearchText(sample.project, getBarcodeKey(sample.barcode), sample.name),
     sort_key: (sample) => buildSortKey(sample.name),
@@ -98,7 +104,7 @@ export const ALIQUOTS = {
   derivedColumns: {
     barcode_key: (aliquot) => getBarcodeKey(aliquot.barcode),
     search_text: (aliquot) =>
-      buildSearchText(`aliquot ${aliquot.number}`, getBarcodeKey(aliquot.barcode)),
+      buildSearchText(String(aliquot.number), getBarcodeKey(aliquot.barcode)),
   },
 };
 

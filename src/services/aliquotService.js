@@ -6,7 +6,7 @@ import {
   findOccupants,
   findRecentAliquots,
 } from "@/repositories/aliquotRepository";
-import { findBoxByPath } from "@/repositories/containerRepository";
+import { findBoxesByPath } from "@/repositories/containerRepository";
 import { countCheckouts, findEvents } from "@/repositories/eventRepository";
 import { deleteRecords, findRecordById } from "@/repositories/recordRepository";
 import { ALIQUOTS, SAMPLES } from "@/repositories/tables";
@@ -15,6 +15,7 @@ import { assertBarcodeAvailable } from "@/services/barcodeService";
 import { insertCustodyEvents, saveChanges, updateAliquots } from "@/services/custodyEvents";
 import { buildOffsetPage, PAGE_QUERY_LIMIT } from "@/services/paging";
 import { getTimestamp } from "@/services/serviceContext";
+import { isCellInBox } from "@/utils/cell";
 import { formatCellPath, parseCellPath } from "@/utils/path";
 import { convertVolume } from "@/utils/volume";
 import { parseInput } from "@/validation/parseInput";
@@ -24,9 +25,9 @@ const RECENT_ALIQUOT_COUNT = 20;
 
 async function findFreePositionByPath(executor, path) {
   const { boxPath, cell } = parseCellPath(path);
-  const box = cell && (await findBoxByPath(executor, boxPath));
-  if (!box) return null;
-  const position = { boxId: box.id, ...cell };
+  const boxes = cell ? await findBoxesByPath(executor, boxPath) : [];
+  if (boxes.length !== 1 || !isCellInBox(cell, boxes[0])) return null;
+  const position = { boxId: boxes[0].id, ...cell };
   return (await findOccupants(executor, [position])).length === 0 ? position : null;
 }
 

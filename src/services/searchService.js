@@ -13,7 +13,13 @@ async function findBoxesAndSamples(executor, context, { words, phrase }) {
   const boxIds = await findMatchingBoxIds(executor, { words, phrase, limit });
   return {
     boxes: await loadBoxesWithThumbnails(executor, context, boxIds),
-    samples: await findSampleSummaries(executor, { words, order: "name", limit, offset: 0 }),
+    samples: await findSampleSummaries(executor, {
+      words,
+      phrase,
+      order: "name",
+      limit,
+      offset: 0,
+    }),
   };
 }
 

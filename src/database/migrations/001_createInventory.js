@@ -24,7 +24,8 @@ export const CREATE_INVENTORY_SQL = `
     notes TEXT,
     created_at TEXT NOT NULL,
     updated_at TEXT NOT NULL,
-    search_text TEXT NOT NULL
+    search_text TEXT NOT NULL,
+    sort_key TEXT NOT NULL
   ) STRICT;
 
   CREATE TABLE racks (
@@ -33,7 +34,8 @@ export const CREATE_INVENTORY_SQL = `
     name TEXT NOT NULL,
     slot_count INTEGER NOT NULL CHECK (slot_count BETWEEN 1 AND 50),
     created_at TEXT NOT NULL,
-    search_text TEXT NOT NULL
+    search_text TEXT NOT NULL,
+    sort_key TEXT NOT NULL
   ) STRICT;
   CREATE INDEX racks_by_freezer ON racks (freezer_id);
 
@@ -71,7 +73,8 @@ export const CREATE_INVENTORY_SQL = `
     sort_key TEXT NOT NULL,
     project_sort_key TEXT
   ) STRICT;
-  CREATE INDEX samples_by_project ON samples (project_sort_key, sort_key);
+  CREATE INDEX samples_by_project ON samples (project_sort_key, project, sort_key);
+  CREATE INDEX samples_by_name ON samples (sort_key, id, search_text);
   CREATE INDEX samples_by_last_use ON samples (last_used_at);
 
   -- A batch move clears cells before it sets them, so a stored aliquot's cell is nullable here and
@@ -98,6 +101,8 @@ export const CREATE_INVENTORY_SQL = `
   ) STRICT;
   CREATE UNIQUE INDEX aliquots_by_cell ON aliquots (box_id, row_index, col_index);
   CREATE UNIQUE INDEX aliquots_by_sample ON aliquots (sample_id, number);
+  -- A substring search cannot seek, but it scans this index faster than the table's wide rows.
+  CREATE INDEX aliquots_by_search_text ON aliquots (search_text, row_index, col_index);
   CREATE INDEX aliquots_by_update ON aliquots (updated_at);
   CREATE INDEX aliquots_out_by_box ON aliquots (box_id, due_at) WHERE status = 'out';
   CREATE INDEX aliquots_out_by_due_date ON aliquots (due_at, checked_out_at) WHERE status = 'out';
