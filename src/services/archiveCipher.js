@@ -1,7 +1,7 @@
 import { gcm } from "@noble/ciphers/aes.js";
 import { pbkdf2Async } from "@noble/hashes/pbkdf2.js";
 import { sha256 } from "@noble/hashes/sha2.js";
-import { concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+import { concatBytes, isBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 
 import { RuleError } from "@/errors/RuleError";
 import {
@@ -48,10 +48,13 @@ function parseBody(plaintext) {
   }
 }
 
-/** Returns the archive's bytes. `beginStep` is awaited before "derivingKey" and "encrypting". */
+/**
+ * Returns the archive's bytes. `payload` is the body as an object, or as its UTF-8 JSON.
+ * `beginStep` is awaited before "derivingKey" and "encrypting".
+ */
 export async function encryptArchive({ payload, password, salt, nonce, beginStep }) {
   const headerBytes = encodeHeader({ salt, nonce });
-  const plaintext = new TextEncoder().encode(JSON.stringify(payload));
+  const plaintext = isBytes(payload) ? payload : new TextEncoder().encode(JSON.stringify(payload));
   assertArchiveSize(headerBytes.length + 1 + plaintext.length + TAG_LENGTH);
   await beginStep?.("derivingKey");
   const key = await deriveKey(password, salt);

@@ -1,4 +1,3 @@
-import { COLLECTION_NAMES } from "@/constants/archive";
 import { RuleError } from "@/errors/RuleError";
 
 export function assertArchivePlan(context) {
@@ -6,10 +5,6 @@ export function assertArchivePlan(context) {
   throw new RuleError("PLAN_REQUIRED", "export and restore need the paid plan", {
     reason: "archive",
   });
-}
-
-export function countCollections(inventory) {
-  return Object.fromEntries(COLLECTION_NAMES.map((name) => [name, inventory[name].length]));
 }
 
 /** Reports the steps of an export or restore, and ends it with CANCELLED once `signal` aborts. */

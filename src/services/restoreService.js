@@ -1,8 +1,9 @@
+import { COLLECTION_NAMES } from "@/constants/archive";
 import { countAllRecords, replaceAllRecords } from "@/repositories/inventoryRepository";
 import { parseArchiveBody } from "@/services/archiveBody";
 import { decryptArchive } from "@/services/archiveCipher";
 import { assertArchiveSize, splitArchive } from "@/services/archiveHeader";
-import { assertArchivePlan, countCollections, createArchiveTask } from "@/services/archiveTask";
+import { assertArchivePlan, createArchiveTask } from "@/services/archiveTask";
 
 /** Returns the bytes of a file from `files.pickFile`, unless its size or header rules it out. */
 export async function readArchiveFile(pickedFile) {
@@ -23,7 +24,8 @@ export async function openArchive(context, { bytes, password, onStep, signal }) 
   await task.beginStep("validating");
   const { exportedAt, inventory } = await parseArchiveBody(payload, task);
   await task.yieldToEventLoop();
-  return { exportedAt, counts: countCollections(inventory), inventory };
+  const counts = Object.fromEntries(COLLECTION_NAMES.map((name) => [name, inventory[name].length]));
+  return { exportedAt, counts, inventory };
 }
 
 export function getInventoryCounts(context) {
