@@ -1,7 +1,7 @@
 import { buildSelectList, IN_JSON_ARRAY } from "@/repositories/recordRepository";
 import { BOXES, FREEZERS, RACKS } from "@/repositories/tables";
 
-const BOXES_WITH_PARENTS = `boxes
+export const BOXES_WITH_PARENTS = `boxes
   JOIN racks ON racks.id = boxes.rack_id
   JOIN freezers ON freezers.id = racks.freezer_id`;
 

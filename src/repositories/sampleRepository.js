@@ -15,6 +15,9 @@ const SAMPLE_ORDERS = {
  */
 export function findSampleSummaries(executor, { words, phrase, order, limit, offset }) {
   const condition = buildContainsCondition("search_text", words);
+  // The subquery scans the narrow search index, not the table.
+  const filter =
+    words.length === 0 ? "" : `WHERE rowid IN (SELECT rowid FROM samples WHERE ${condition.sql})`;
   const phraseOrder = phrase
     ? { sql: "instr(search_text, ?) = 0,", params: [phrase] }
     : { sql: "", params: [] };
@@ -22,7 +25,7 @@ export function findSampleSummaries(executor, { words, phrase, order, limit, off
     `SELECT ${buildSelectList(SAMPLES)},
             (SELECT count(*) FROM aliquots WHERE sample_id = samples.id AND status <> 'consumed')
               AS storedCount
-     FROM samples WHERE ${condition.sql}
+     FROM samples ${filter}
      ORDER BY ${phraseOrder.sql} ${SAMPLE_ORDERS[order]} LIMIT ? OFFSET ?`,
     [...condition.params, ...phraseOrder.params, limit, offset],
   );

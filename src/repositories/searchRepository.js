@@ -1,10 +1,11 @@
+import { BOXES_WITH_PARENTS } from "@/repositories/containerRepository";
 import { buildContainsCondition, joinConditions } from "@/repositories/sqlConditions";
 import { parseCellLabel } from "@/utils/cell";
 
 // Aliquots are searched with one of two plans that give the same result. A rare word narrows the
 // search to a few candidates, which are then sorted. If every word is common, a scan in result
 // order fills the page early. A probe of evenly spaced aliquots chooses between them.
-const PROBE_ROW_COUNT = 128;
+const PROBE_ROW_COUNT = 48;
 const PROBE_FRACTIONS = JSON.stringify(
   Array.from({ length: PROBE_ROW_COUNT }, (_, index) => (index + 1) / PROBE_ROW_COUNT),
 );
@@ -50,8 +51,8 @@ function buildCandidateCondition(word) {
   const ownMatch = addCellMatch({ sql: "instr(aliquots.search_text, ?)", params: [word] }, word);
   return {
     sql: `aliquots.rowid IN (
-      SELECT rowid FROM aliquots
-      WHERE sample_id IN (SELECT id FROM samples WHERE instr(samples.search_text, ?))
+      SELECT aliquots.rowid FROM samples INDEXED BY samples_by_search_text
+      CROSS JOIN aliquots ON aliquots.sample_id = samples.id WHERE instr(samples.search_text, ?)
       UNION ALL SELECT rowid FROM aliquots WHERE ${IS_IN_MATCHING_BOX}
       UNION ALL SELECT rowid FROM aliquots WHERE ${ownMatch.sql})`,
     params: [word, word, ...ownMatch.params],
@@ -73,12 +74,16 @@ async function findRareWord(executor, words) {
   const conditions = words.map(buildWordCondition);
   const columns = conditions.map(({ sql }, index) => `avg((${sql}) IS TRUE) AS "${index}"`);
   const frequencies = await executor.getFirst(
-    `${WITH_BOX_PATHS}
+    `WITH probe AS MATERIALIZED (
+       SELECT sample_id, box_id, row_index, col_index, search_text FROM aliquots
+       WHERE rowid IN (SELECT round(value * (SELECT max(rowid) FROM aliquots)) FROM json_each(?))
+     ), box_paths AS MATERIALIZED (
+       SELECT boxes.id, ${BOX_PATH_TEXT} AS path FROM ${BOXES_WITH_PARENTS}
+       WHERE boxes.id IN (SELECT box_id FROM probe)
+     )
      SELECT ${columns.join(", ")}
-     FROM aliquots CROSS JOIN samples ON samples.id = aliquots.sample_id
-     WHERE aliquots.rowid IN (
-       SELECT round(value * (SELECT max(rowid) FROM aliquots)) FROM json_each(?))`,
-    [...conditions.flatMap((condition) => condition.params), PROBE_FRACTIONS],
+     FROM probe AS aliquots CROSS JOIN samples ON samples.id = aliquots.sample_id`,
+    [PROBE_FRACTIONS, ...conditions.flatMap((condition) => condition.params)],
   );
   const [rarest] = words
     .map((word, index) => ({ word, frequency: frequencies[index] ?? 0 }))
@@ -136,13 +141,17 @@ async function findIdsByScanning(executor, conditions, { limit, offset, ...query
  */
 export async function findMatchingAliquotIds(executor, query) {
   const { words, status, now } = query;
-  const conditions = [buildStatusCondition(status, now), ...words.map(buildWordCondition)];
-  if (status === "out" || status === "overdue") {
-    return findIdsBySorting(executor, conditions, query);
-  }
-  const rareWord = await findRareWord(executor, words);
-  if (rareWord === null) return findIdsByScanning(executor, conditions, query);
-  return findIdsBySorting(executor, [buildCandidateCondition(rareWord), ...conditions], query);
+  const isCheckedOutOnly = status === "out" || status === "overdue";
+  const rareWord = isCheckedOutOnly ? null : await findRareWord(executor, words);
+  const conditions = [
+    buildStatusCondition(status, now),
+    ...words.map((word) =>
+      word === rareWord ? buildCandidateCondition(word) : buildWordCondition(word),
+    ),
+  ];
+  return isCheckedOutOnly || rareWord !== null
+    ? findIdsBySorting(executor, conditions, query)
+    : findIdsByScanning(executor, conditions, query);
 }
 
 /** Orders whole-phrase matches first, then by freezer, rack and slot. */

@@ -74,7 +74,8 @@ export const CREATE_INVENTORY_SQL = `
     project_sort_key TEXT
   ) STRICT;
   CREATE INDEX samples_by_project ON samples (project_sort_key, project, sort_key);
-  CREATE INDEX samples_by_name ON samples (sort_key, id, search_text);
+  CREATE INDEX samples_by_name ON samples (sort_key, id);
+  CREATE INDEX samples_by_search_text ON samples (search_text);
   CREATE INDEX samples_by_last_use ON samples (last_used_at);
 
   -- A batch move clears cells before it sets them, so a stored aliquot's cell is nullable here and
