@@ -14,4 +14,4 @@ export const RECORD_KINDS = {
 export const COLLECTION_NAMES = Object.keys(RECORD_KINDS);
 
 /** How many records are read, validated, encoded or inserted at a time. */
-export const RECORD_CHUNK_SIZE = 2000;
+export const RECORD_CHUNK_SIZE = 1000;

@@ -33,12 +33,23 @@ export function findRecordChunk(executor, collectionName, afterRowid) {
   );
 }
 
-/** The only write that removes custody events. A rollback restores the trigger with the rows. */
+/**
+ * Returns the trigger that forbids deleting events, and the indexes that enforce nothing, which are
+ * faster to build once than to update row by row.
+ */
+function findSuspendedSchemaObjects(transaction) {
+  return transaction.getAll(
+    "SELECT type, name, sql FROM sqlite_schema WHERE name = ? OR sql LIKE 'CREATE INDEX %'",
+    [APPEND_ONLY_TRIGGER_NAME],
+  );
+}
+
+/** The only write that removes custody events. A rollback restores the schema with the rows. */
 export async function replaceAllRecords(transaction, inventory) {
-  const trigger = await transaction.getFirst("SELECT sql FROM sqlite_schema WHERE name = ?", [
-    APPEND_ONLY_TRIGGER_NAME,
-  ]);
-  await transaction.execute(`DROP TRIGGER ${APPEND_ONLY_TRIGGER_NAME}`);
+  const schemaObjects = await findSuspendedSchemaObjects(transaction);
+  await transaction.execute(
+    schemaObjects.map(({ type, name }) => `DROP ${type} ${name};`).join(""),
+  );
   for (const name of [...COLLECTION_NAMES].reverse()) {
     await transaction.execute(`DELETE FROM ${COLLECTION_TABLES[name].name}`);
   }
@@ -47,5 +58,5 @@ export async function replaceAllRecords(transaction, inventory) {
       await insertRecords(transaction, COLLECTION_TABLES[name], records);
     }
   }
-  await transaction.execute(trigger.sql);
+  await transaction.execute(schemaObjects.map(({ sql }) => `${sql};`).join(""));
 }

@@ -34,9 +34,11 @@ export function findRecordById(executor, table, id) {
 export function insertRecords(executor, table, records) {
   const columns = listWritableColumns(table);
   const values = columns.map((_, index) => `value ->> ${index}`);
+  // Materializing as JSONB parses each record once, instead of looking its text up per column.
   return executor.run(
     `INSERT INTO ${table.name} (${columns.join(", ")})
-     SELECT ${values.join(", ")} FROM json_each(?)`,
+     WITH records AS MATERIALIZED (SELECT jsonb(value) AS value FROM json_each(?))
+     SELECT ${values.join(", ")} FROM records`,
     [serializeRecords(table, records)],
   );
 }
