@@ -3,13 +3,13 @@ import { z } from "zod";
 import { MAX_ARCHIVE_MEGABYTES } from "@/constants/archive";
 import { RuleError } from "@/errors/RuleError";
 
+export const ARCHIVE_VERSION = 1;
 export const SALT_LENGTH = 16;
 export const NONCE_LENGTH = 12;
 export const KDF_ITERATIONS = 310_000;
 export const LINE_FEED = 0x0a;
 
 const FORMAT = "inv-archive";
-const VERSION = 1;
 const KDF = "PBKDF2-SHA256";
 const CIPHER = "AES-256-GCM";
 const MAX_HEADER_LENGTH = 4096;
@@ -23,7 +23,7 @@ function createBytesSchema(byteCount) {
 }
 
 const algorithmSchema = z.object({
-  version: z.literal(VERSION),
+  version: z.literal(ARCHIVE_VERSION),
   kdf: z.literal(KDF),
   iterations: z.literal(KDF_ITERATIONS),
   cipher: z.literal(CIPHER),
@@ -54,7 +54,7 @@ export function assertArchiveSize(byteCount) {
 export function encodeHeader({ salt, nonce }) {
   const header = {
     format: FORMAT,
-    version: VERSION,
+    version: ARCHIVE_VERSION,
     kdf: KDF,
     iterations: KDF_ITERATIONS,
     salt: z.util.uint8ArrayToBase64(salt),
@@ -80,11 +80,14 @@ export function splitArchive(bytes) {
     if (headerText.startsWith(HEADER_PREFIX)) return null;
     throw new RuleError("ARCHIVE_NOT_RECOGNIZED", `file has no header with format "${FORMAT}"`);
   }
-  if (Number.isInteger(header.version) && header.version > VERSION) {
-    throw new RuleError("ARCHIVE_NEWER", `version ${header.version} is newer than ${VERSION}`);
+  if (Number.isInteger(header.version) && header.version > ARCHIVE_VERSION) {
+    throw new RuleError(
+      "ARCHIVE_NEWER",
+      `version ${header.version} is newer than ${ARCHIVE_VERSION}`,
+    );
   }
   if (!algorithmSchema.safeParse(header).success) {
-    const message = `header is not version ${VERSION}, ${KDF} x ${KDF_ITERATIONS} and ${CIPHER}`;
+    const message = `header is not version ${ARCHIVE_VERSION}, ${KDF} x ${KDF_ITERATIONS} and ${CIPHER}`;
     throw new RuleError("ARCHIVE_UNSUPPORTED", message);
   }
   const randomValues = randomValuesSchema.safeParse(header);
