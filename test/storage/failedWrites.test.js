@@ -6,8 +6,10 @@ import { createAliquotInNextCell, createAliquots } from "@/services/intakeServic
 import * as rackService from "@/services/rackService";
 import { replaceInventory } from "@/services/restoreService";
 import { createSample, deleteSample, updateSample } from "@/services/sampleService";
+import { syncWatch } from "@/services/watchService";
 import { listCells } from "@/utils/cell";
 
+import { createFakeWatch } from "../../dev/fakeWatch";
 import { dumpInventory } from "../inventoryDump";
 import { createNodeSqlite } from "../nodeSqlite";
 import { createTestContext } from "../testContext";
@@ -22,6 +24,14 @@ const RACK_FIELDS = { name: "New", slotCount: 9 };
 
 function buildIntake({ sample, emptyBox }, cells) {
   return { sampleId: sample.id, boxId: emptyBox.id, volumeUnit: "µL", cells };
+}
+
+async function returnFromWatch(context, { aliquotId }) {
+  // An unavailable watch gets no snapshot, which would be read after the action has committed.
+  const watch = { ...createFakeWatch({ clock: context.clock }), isAvailable: async () => false };
+  watch.wearable.returnAliquot({ aliquotId });
+  const { error } = await syncWatch(context, { watch, holder: null });
+  if (error) throw error;
 }
 
 // Each write action, with a function that builds its input from the sample inventory.
@@ -58,6 +68,7 @@ const WRITE_ACTIONS = [
   ],
   [custodyService.consumeAliquots, ({ stored }) => ({ aliquotIds: [stored.id] })],
   [custodyService.setDueDate, ({ checkedOut }) => ({ aliquotId: checkedOut.id, dueAt: null })],
+  [returnFromWatch, ({ checkedOut }) => ({ aliquotId: checkedOut.id })],
   [replaceInventory, async () => ({ inventory: await parseInventory() })],
 ].map(([action, buildInput]) => ({ name: action.name, action, buildInput }));
 
