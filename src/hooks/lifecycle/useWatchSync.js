@@ -1,0 +1,42 @@
+import { useEffect, useEffectEvent } from "react";
+
+import { useAdapters } from "@/contexts/AdaptersContext";
+import { useFeedback } from "@/hooks/actions/useFeedback";
+import { useOnForeground } from "@/hooks/lifecycle/appState";
+import { handleInventoryWrite } from "@/hooks/queries/queryClient";
+import { useServiceContext } from "@/hooks/queries/serviceHooks";
+import { useDatabaseStore } from "@/hooks/store/databaseStore";
+import { getSuggestedHolder } from "@/hooks/store/settingsStore";
+import { syncWatch } from "@/services/watchService";
+import { getText } from "@/utils/locale";
+
+function describeRejections(rejections) {
+  if (rejections.length > 1) return getText("watch.severalRejected", { count: rejections.length });
+  const [{ type, reason, aliquotName }] = rejections;
+  return getText(`watch.${reason}`, { action: getText(`watch.action.${type}`), aliquotName });
+}
+
+/** Applies the watch's actions and sends it the current state, whenever either may have changed. */
+export function useWatchSync() {
+  const context = useServiceContext();
+  const { watch } = useAdapters();
+  const feedback = useFeedback();
+  const revision = useDatabaseStore((state) => state.revision);
+
+  // After a failure the actions stay in the inbox, and the next sync applies them.
+  async function runSync() {
+    const { appliedCount, rejections } = await syncWatch(context, {
+      watch,
+      holder: getSuggestedHolder(),
+    });
+    if (appliedCount > 0) handleInventoryWrite();
+    if (rejections.length > 0) feedback.reportRefusal(describeRejections(rejections));
+  }
+
+  const handleChange = useEffectEvent(runSync);
+  useOnForeground(runSync);
+  useEffect(() => watch.subscribe(() => handleChange()), [watch]);
+  useEffect(() => {
+    handleChange();
+  }, [revision]);
+}

@@ -1,0 +1,47 @@
+import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
+
+import { useDatabaseStore } from "@/hooks/store/databaseStore";
+import { clearScanLists } from "@/hooks/store/scanListStore";
+import { endSelection } from "@/hooks/store/selectionStore";
+
+/** The first element of every query key that reads the database. */
+export const INVENTORY_KEY = "inventory";
+
+function handleDatabaseDamage(error) {
+  const { database } = useDatabaseStore.getState();
+  if (error.code !== "DATABASE_DAMAGED" || !database) return;
+  useDatabaseStore.setState({ database: null, error });
+  database.close();
+}
+
+// The data is local: nothing waits for a network, a retry cannot help, and only a write or the
+// clock makes a result stale.
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError: handleDatabaseDamage }),
+  mutationCache: new MutationCache({ onError: handleDatabaseDamage }),
+  defaultOptions: {
+    queries: { networkMode: "always", retry: false, staleTime: Infinity },
+    mutations: { networkMode: "always", retry: false, gcTime: 0 },
+  },
+});
+
+export function refetchInventory() {
+  return queryClient.invalidateQueries({ queryKey: [INVENTORY_KEY] });
+}
+
+/** Resolves when every mounted query shows the write that has just committed. */
+export function handleInventoryWrite() {
+  useDatabaseStore.setState(({ revision }) => ({ revision: revision + 1 }));
+  return refetchInventory();
+}
+
+/** Discards everything that refers to the previous inventory, and restarts navigation. */
+export function handleInventoryReplacement() {
+  queryClient.removeQueries({ queryKey: [INVENTORY_KEY] });
+  endSelection();
+  clearScanLists();
+  useDatabaseStore.setState(({ revision, generation }) => ({
+    revision: revision + 1,
+    generation: generation + 1,
+  }));
+}

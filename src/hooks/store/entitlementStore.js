@@ -1,0 +1,4 @@
+import { create } from "zustand";
+
+/** Mirrors the entitlement that `entitlementService` holds. Both are set at launch. */
+export const useEntitlementStore = create(() => ({ entitlementService: null, entitlement: null }));

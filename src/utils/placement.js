@@ -1,0 +1,27 @@
+import { RuleError } from "@/errors/RuleError";
+import { formatCellLabel, isCellInBox, isSameCell, listEmptyCells } from "@/utils/cell";
+
+function listOtherAliquots(box, movingAliquots) {
+  const movingIds = new Set(movingAliquots.map((aliquot) => aliquot.id));
+  return box.aliquots.filter((aliquot) => !movingIds.has(aliquot.id));
+}
+
+/** Returns the RuleError that the service would give for starting at `cell`, or null. */
+export function findStartCellError(box, cell, { movingAliquots = [], canSwap = false } = {}) {
+  const cellLabel = formatCellLabel(cell);
+  const createError = (code) => new RuleError(code, `cannot start at ${cellLabel}`, { cellLabel });
+  if (!isCellInBox(cell, box)) return createError("CELL_OUTSIDE_BOX");
+  const occupant = listOtherAliquots(box, movingAliquots).find((other) => isSameCell(other, cell));
+  if (occupant?.status === "out") return createError("CELL_RESERVED");
+  return occupant && !canSwap ? createError("CELL_OCCUPIED") : null;
+}
+
+/**
+ * Returns the cells that `count` aliquots take in `box` from `startCell` on, or fewer if it lacks
+ * the room. The cells of `movingAliquots` count as empty, and with `canSwap` so does `startCell`.
+ */
+export function planPlacement(box, { count, startCell, movingAliquots = [], canSwap = false }) {
+  if (canSwap && startCell) return [startCell];
+  const firstCell = startCell ?? listEmptyCells(box, box.aliquots)[0];
+  return listEmptyCells(box, listOtherAliquots(box, movingAliquots), firstCell).slice(0, count);
+}
