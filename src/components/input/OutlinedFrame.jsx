@@ -1,0 +1,49 @@
+import { StyleSheet, View } from "react-native";
+
+import { FieldMessage } from "@/components/input/FieldMessage";
+import { AppText } from "@/components/text/AppText";
+import { FONTS, RADII, SPACING } from "@/constants/theme";
+import { useColors } from "@/contexts/AppearanceContext";
+
+/** The outline and floating label of a TextField, around controls that are not one text input. */
+export function OutlinedFrame({ label, errorText, style, children }) {
+  const colors = useColors();
+  return (
+    <View style={style}>
+      <View style={[styles.frame, { borderColor: errorText ? colors.danger : colors.outline }]}>
+        {children}
+        <View style={styles.labelAnchor}>
+          <AppText
+            aria-hidden
+            variant="label"
+            color={errorText ? "danger" : "mutedText"}
+            maxFontSizeMultiplier={1.5}
+            style={[styles.label, { backgroundColor: colors.surface }]}
+          >
+            {label}
+          </AppText>
+        </View>
+      </View>
+      <FieldMessage errorText={errorText} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    minHeight: 50,
+    flexDirection: "row",
+    alignItems: "center",
+    borderWidth: 1,
+    borderRadius: RADII.input,
+  },
+  labelAnchor: {
+    position: "absolute",
+    top: -SPACING.lg,
+    left: SPACING.sm,
+    height: 2 * SPACING.lg,
+    justifyContent: "center",
+    pointerEvents: "none",
+  },
+  label: { fontFamily: FONTS.regular, paddingHorizontal: SPACING.xs + 2 },
+});

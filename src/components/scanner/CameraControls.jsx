@@ -1,0 +1,52 @@
+import { StyleSheet, View } from "react-native";
+
+import { Touchable } from "@/components/button/Touchable";
+import { AppIcon } from "@/components/text/AppIcon";
+import { CAMERA_COLORS, SIZES, SPACING } from "@/constants/theme";
+import { getText } from "@/utils/locale";
+
+const CONTROLS = [
+  { name: "isTorchOn", icon: "flashlight", labelKey: "scanner.torch" },
+  { name: "isZoomed", icon: "magnify-plus-outline", labelKey: "scanner.zoom" },
+  { name: "isTyping", icon: "keyboard-outline", labelKey: "scanner.manualEntry" },
+];
+
+/** `switches` holds a boolean under each control's name. */
+export function CameraControls({ switches, onChange }) {
+  return (
+    <View style={styles.row}>
+      {CONTROLS.map(({ name, icon, labelKey }) => {
+        const isOn = switches[name];
+        return (
+          <Touchable
+            key={name}
+            role="switch"
+            label={getText(labelKey)}
+            aria-checked={isOn}
+            onPress={() => onChange({ ...switches, [name]: !isOn })}
+            style={[styles.control, isOn && styles.activeControl]}
+          >
+            <AppIcon
+              name={icon}
+              color={isOn ? CAMERA_COLORS.background : CAMERA_COLORS.foreground}
+            />
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: "auto", flexDirection: "row", justifyContent: "center", gap: SPACING.lg },
+  control: {
+    width: SIZES.button,
+    height: SIZES.button,
+    borderRadius: SIZES.button / 2,
+    alignItems: "center",
+    justifyContent: "center",
+    backgroundColor: CAMERA_COLORS.scrim,
+    boxShadow: "0 0 0 1px rgba(255, 255, 255, 0.25)",
+  },
+  activeControl: { backgroundColor: CAMERA_COLORS.foreground },
+});

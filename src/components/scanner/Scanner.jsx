@@ -1,0 +1,91 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { NoticeBanner } from "@/components/feedback/NoticeBanner";
+import { READABLE_WIDTH_STYLE } from "@/components/layout/ScrollBody";
+import { CameraControls } from "@/components/scanner/CameraControls";
+import { CameraNotice } from "@/components/scanner/CameraNotice";
+import { ManualCodeEntry } from "@/components/scanner/ManualCodeEntry";
+import { Reticle } from "@/components/scanner/Reticle";
+import { useScanQueue } from "@/components/scanner/useScanQueue";
+import { CAMERA_COLORS, DARK_COLORS, SPACING } from "@/constants/theme";
+import { useAdapters } from "@/contexts/AdaptersContext";
+import { AppearanceContext, useAppearance } from "@/contexts/AppearanceContext";
+import { useIsInForeground } from "@/hooks/lifecycle/appState";
+import { useKeepAwake } from "@/hooks/lifecycle/useKeepAwake";
+import { usePermission } from "@/hooks/queries/permissionQueries";
+
+const MIN_HEIGHT_FOR_ICON = 400;
+
+/**
+ * The one scanner. `onScan(text)` resolves to `{ isAccepted, text }`, which is shown, felt and
+ * announced. The camera is mounted only while `isActive` and in the foreground, since a device runs
+ * one camera view at a time. `children` are controls for its top edge.
+ */
+export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
+  const { CameraView } = useAdapters().camera;
+  const appearance = useAppearance();
+  const { permission, requestPermission } = usePermission("camera");
+  const [switches, setSwitches] = useState({ isTorchOn: false, isZoomed: false, isTyping: false });
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  const [viewSize, setViewSize] = useState(null);
+
+  const cameraState = isUnavailable ? "unavailable" : permission;
+  const hasCamera = cameraState === "granted";
+  const hasNotice = cameraState !== undefined && !hasCamera;
+  const isRunning = useIsInForeground() && isActive && hasCamera;
+  const { lastResult, enqueueCode, handleCameraCode } = useScanQueue(onScan, isRunning);
+  // Scanning needs no touches, so the idle timer would lock the phone in mid-batch.
+  useKeepAwake(isRunning);
+  const resultTone = lastResult?.isAccepted ? "success" : "warning";
+
+  return (
+    <AppearanceContext value={{ ...appearance, colors: DARK_COLORS }}>
+      <View
+        testID="scanner"
+        onLayout={(event) => setViewSize(event.nativeEvent.layout)}
+        style={[styles.scanner, style]}
+      >
+        {isRunning && viewSize && (
+          <CameraView
+            isTorchOn={switches.isTorchOn}
+            isZoomed={switches.isZoomed}
+            onCode={(code) => handleCameraCode(code, viewSize)}
+            onUnavailable={() => setIsUnavailable(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        )}
+        {hasCamera && viewSize && (
+          <Reticle
+            viewSize={viewSize}
+            color={lastResult ? DARK_COLORS[resultTone] : CAMERA_COLORS.foreground}
+          />
+        )}
+        <View style={[styles.overlay, { marginTop: topInset }]}>
+          {children}
+          {(hasNotice || switches.isTyping) && (
+            <ManualCodeEntry autoFocus={switches.isTyping} onSubmit={enqueueCode} />
+          )}
+          <NoticeBanner
+            text={lastResult?.text}
+            tone={resultTone}
+            icon={lastResult?.isAccepted ? "check-circle-outline" : undefined}
+          />
+          {hasCamera && <CameraControls switches={switches} onChange={setSwitches} />}
+          {hasNotice && (
+            <CameraNotice
+              state={cameraState}
+              hasIcon={viewSize?.height >= MIN_HEIGHT_FOR_ICON}
+              onRequestPermission={requestPermission}
+            />
+          )}
+        </View>
+      </View>
+    </AppearanceContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  scanner: { backgroundColor: CAMERA_COLORS.background, overflow: "hidden" },
+  overlay: { ...READABLE_WIDTH_STYLE, flex: 1, padding: SPACING.md, gap: SPACING.sm },
+});
