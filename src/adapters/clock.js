@@ -1,0 +1,3 @@
+export function createClockAdapter() {
+  return { getNow: () => new Date() };
+}

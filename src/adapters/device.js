@@ -1,0 +1,35 @@
+import { DeviceType, deviceType } from "expo-device";
+import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
+import * as SplashScreen from "expo-splash-screen";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { Appearance, Linking } from "react-native";
+
+import { version } from "../../package.json";
+
+/** Holds the splash screen from now until `hideSplashScreen`. */
+export function createDeviceAdapter() {
+  let wakeLockCount = 0;
+  SplashScreen.preventAutoHideAsync();
+  return {
+    type: deviceType === DeviceType.TABLET ? "tablet" : "phone",
+    appVersion: version,
+    hideSplashScreen: () => SplashScreen.hide(),
+    openSettings: () => Linking.openSettings(),
+
+    /** Makes the system's own views, such as the keyboard and share sheet, follow the app's theme. */
+    setSystemAppearance({ theme, backgroundColor }) {
+      Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
+      setBackgroundColorAsync(backgroundColor);
+    },
+
+    /** Returns the function that releases the wake lock. */
+    keepScreenAwake() {
+      wakeLockCount += 1;
+      const tag = `wakeLock${wakeLockCount}`;
+      activateKeepAwakeAsync(tag);
+      return () => {
+        deactivateKeepAwake(tag);
+      };
+    },
+  };
+}

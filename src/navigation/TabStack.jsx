@@ -1,0 +1,32 @@
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { useStackOptions } from "@/navigation/useStackOptions";
+import { WorkspaceLayout } from "@/navigation/WorkspaceLayout";
+import { AliquotScreen } from "@/screens/aliquots/AliquotScreen";
+import { BoxScreen } from "@/screens/boxes/BoxScreen";
+import { CustodyLogScreen } from "@/screens/custody/CustodyLogScreen";
+import { FreezerScreen } from "@/screens/freezers/FreezerScreen";
+import { RackScreen } from "@/screens/racks/RackScreen";
+import { SampleScreen } from "@/screens/samples/SampleScreen";
+import { SamplesScreen } from "@/screens/samples/SamplesScreen";
+
+const Stack = createNativeStackNavigator();
+
+/** One tab's stack: its own first screen, and the inventory screens that any tab can open. */
+export function TabStack({ tab }) {
+  return (
+    <Stack.Navigator
+      screenOptions={useStackOptions()}
+      layout={(props) => <WorkspaceLayout {...props} columnLimit={tab.columnLimit} />}
+    >
+      <Stack.Screen name={tab.rootName} component={tab.rootScreen} />
+      <Stack.Screen name="Freezer" component={FreezerScreen} />
+      <Stack.Screen name="Rack" component={RackScreen} />
+      <Stack.Screen name="Box" component={BoxScreen} />
+      <Stack.Screen name="Aliquot" component={AliquotScreen} />
+      <Stack.Screen name="Samples" component={SamplesScreen} />
+      <Stack.Screen name="Sample" component={SampleScreen} />
+      <Stack.Screen name="CustodyLog" component={CustodyLogScreen} />
+    </Stack.Navigator>
+  );
+}

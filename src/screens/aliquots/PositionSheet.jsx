@@ -1,0 +1,184 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AliquotRow } from "@/components/aliquot/AliquotRow";
+import { BoxMap } from "@/components/boxMap/BoxMap";
+import { AppButton } from "@/components/button/AppButton";
+import { RowGroup } from "@/components/card/RowGroup";
+import { SectionedList } from "@/components/card/SectionedList";
+import { SurfaceCard } from "@/components/card/SurfaceCard";
+import { QueryView } from "@/components/feedback/QueryView";
+import { TextField } from "@/components/input/TextField";
+import { ScreenFrame } from "@/components/layout/ScreenFrame";
+import { SheetFrame } from "@/components/sheet/SheetFrame";
+import { BoxChooser } from "@/components/storage/BoxChooser";
+import { BoxRow } from "@/components/storage/BoxRow";
+import { SPACING } from "@/constants/theme";
+import { useSheetAction } from "@/hooks/actions/useSheetAction";
+import { useBox } from "@/hooks/queries/boxQueries";
+import { formatCellLabel, parseCellLabel } from "@/utils/cell";
+import {
+  describeAliquots,
+  formatCellRange,
+  formatSlotPath,
+  joinDetails,
+} from "@/utils/displayText";
+import { getErrorText, getText } from "@/utils/locale";
+import { countFreeCells } from "@/utils/occupancy";
+import { findStartCellError, planPlacement } from "@/utils/placement";
+
+function PlacementPreview({ box, aliquots, cells, cellField, onPressCell, onChangeBox }) {
+  const header = (
+    <View style={styles.header}>
+      <RowGroup>
+        <BoxRow
+          box={box}
+          subtitle={joinDetails(
+            formatSlotPath(box),
+            getText("count.free", { count: countFreeCells(box) }),
+          )}
+          action={
+            <AppButton
+              variant="tonal"
+              isCompact
+              label={getText("common.change")}
+              accessibilityLabel={getText("position.changeBox")}
+              onPress={onChangeBox}
+            />
+          }
+        />
+      </RowGroup>
+      <SurfaceCard>{cellField}</SurfaceCard>
+      <BoxMap box={box} target={cells} onPressCell={onPressCell} />
+    </View>
+  );
+  const placements = cells.map((cell, index) => ({ ...aliquots[index], targetCell: cell }));
+  return (
+    <SectionedList
+      header={header}
+      items={aliquots.length > 1 ? placements : []}
+      getSection={() => ({ text: getText("position.preview") })}
+      renderItem={(placement) => (
+        <AliquotRow
+          aliquot={placement}
+          subtitle=""
+          badgeSize={36}
+          chip={{
+            label: getText("position.landsIn", {
+              cellLabel: formatCellLabel(placement.targetCell),
+            }),
+          }}
+        />
+      )}
+    />
+  );
+}
+
+/**
+ * The position picker of intake, move and return. It places `aliquots`, or `count` new ones, and
+ * calls `onConfirm(box, cells)`, which may resolve to false to keep the sheet open. It opens on the
+ * map of `initialBoxId`, or without one on the list of boxes.
+ */
+export function PositionSheet({
+  title,
+  confirmKey = "position.confirm",
+  aliquots = [],
+  count = aliquots.length,
+  canSwap = false,
+  initialBoxId = null,
+  onConfirm,
+}) {
+  const [boxId, setBoxId] = useState(initialBoxId);
+  const [cellText, setCellText] = useState("");
+  const { errorText, showRefusal, clearError, runAndClose } = useSheetAction();
+  const query = useBox(boxId);
+  const box = query.data;
+  const options = { movingAliquots: aliquots, canSwap };
+
+  function describeCellError(cell) {
+    if (!cell) return getText("position.notACell");
+    const error = findStartCellError(box, cell, options);
+    return error && getErrorText(error);
+  }
+
+  const startCell = parseCellLabel(cellText);
+  const cellErrorText = box && cellText.trim() !== "" ? describeCellError(startCell) : null;
+  const cells = box && !cellErrorText ? planPlacement(box, { count, startCell, ...options }) : [];
+  const lacksRoom = Boolean(box) && !cellErrorText && cells.length < count;
+
+  function selectBox(id) {
+    setBoxId(id);
+    setCellText("");
+    clearError();
+  }
+
+  function pressCell(cell) {
+    const refusalText = describeCellError(cell);
+    if (refusalText) {
+      showRefusal(refusalText);
+      return;
+    }
+    setCellText(formatCellLabel(cell));
+    clearError();
+  }
+
+  const isPlaced = cells.length === count;
+  const confirmButton = (
+    <AppButton
+      label={
+        isPlaced
+          ? getText(confirmKey, { destination: formatCellRange(cells) })
+          : getText("position.chooseCell")
+      }
+      isDisabled={!isPlaced}
+      onPress={() => runAndClose(() => onConfirm(box, cells))}
+    />
+  );
+  const cellField = (
+    <TextField
+      label={getText(count > 1 ? "position.firstCell" : "position.cell")}
+      placeholder={cells[0] && formatCellLabel(cells[0])}
+      value={cellText}
+      onChangeText={setCellText}
+      errorText={cellErrorText ?? undefined}
+      isCode
+      dense
+      autoCapitalize="characters"
+    />
+  );
+
+  return (
+    <SheetFrame
+      isFullHeight
+      title={title}
+      subtitle={
+        aliquots.length > 0 ? describeAliquots(aliquots) : getText("count.vials", { count })
+      }
+      errorText={
+        errorText ?? (lacksRoom && getText("errors.NOT_ENOUGH_ROOM", { count: cells.length }))
+      }
+      buttons={box && confirmButton}
+    >
+      <ScreenFrame>
+        {boxId === null ? (
+          <BoxChooser requiredCount={count} onChoose={selectBox} />
+        ) : (
+          <QueryView query={query} placeholderHeights={[64, 64, 340]}>
+            {() => (
+              <PlacementPreview
+                box={box}
+                aliquots={aliquots}
+                cells={cells}
+                cellField={cellField}
+                onPressCell={pressCell}
+                onChangeBox={() => selectBox(null)}
+              />
+            )}
+          </QueryView>
+        )}
+      </ScreenFrame>
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: SPACING.md, gap: SPACING.sm } });

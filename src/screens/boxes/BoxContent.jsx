@@ -1,0 +1,121 @@
+import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+
+import { AliquotRow } from "@/components/aliquot/AliquotRow";
+import { SampleRow } from "@/components/aliquot/SampleRow";
+import { BoxMap } from "@/components/boxMap/BoxMap";
+import { CellList } from "@/components/boxMap/CellList";
+import { FLOATING_ACTIONS_CLEARANCE } from "@/components/button/FloatingActions";
+import { SectionedList } from "@/components/card/SectionedList";
+import { FillSummary } from "@/components/storage/FillSummary";
+import { AppText } from "@/components/text/AppText";
+import { SPACING } from "@/constants/theme";
+import { useMoveActions } from "@/hooks/actions/useMoveActions";
+import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
+import { formatVolume, joinDetails } from "@/utils/displayText";
+import { getText } from "@/utils/locale";
+
+/** Returns each sample in the box with its `aliquots` there, in order of first appearance. */
+function groupBySample(aliquots) {
+  const samples = new Map();
+  for (const aliquot of aliquots) {
+    const { sampleId: id, sampleName: name, colorIndex, project } = aliquot;
+    if (!samples.has(id)) samples.set(id, { id, name, colorIndex, project, aliquots: [] });
+    samples.get(id).aliquots.push(aliquot);
+  }
+  return [...samples.values()].map((sample) => ({
+    ...sample,
+    storedCount: sample.aliquots.length,
+  }));
+}
+
+/** The box as a map over its legend, or as a list, with the same actions in both. */
+export function BoxContent({ box, isList, pointedCell, selected, selection }) {
+  const navigation = useNavigation();
+  const { openScreen } = useScreenNavigation();
+  const { dropAliquot, openMoveSheet } = useMoveActions();
+
+  function pressCell(cell, aliquot) {
+    if (selection.isSelecting) selection.toggleAliquots(aliquot ? [aliquot] : []);
+    else if (aliquot) openScreen("Aliquot", { aliquotId: aliquot.id });
+    else navigation.navigate("Intake", { boxId: box.id, cell });
+  }
+
+  function pressAxis(axis, index) {
+    const aliquots = box.aliquots.filter((aliquot) => aliquot[axis] === index);
+    if (aliquots.length > 0) selection.toggleAliquots(aliquots);
+  }
+
+  function handleDrop(aliquot, cell) {
+    navigation.setParams({ pointedCell: undefined });
+    return dropAliquot(aliquot, box, cell);
+  }
+
+  const cellProps = {
+    box,
+    selected,
+    pointedCell: selection.isSelecting ? undefined : pointedCell,
+    onPressCell: pressCell,
+    onPressAxis: pressAxis,
+    onMoveAction: (aliquot) => openMoveSheet([aliquot]),
+  };
+  const summary = (
+    <View style={styles.summary}>
+      <FillSummary headline={getText("box.occupancy", box)} counts={box} />
+    </View>
+  );
+  if (isList) return <CellList {...cellProps} header={summary} contentStyle={styles.content} />;
+
+  function renderLegendItem(item) {
+    if (item.aliquots) {
+      return (
+        <SampleRow
+          sample={item}
+          detail={item.project}
+          isChecked={item.aliquots.every((aliquot) => selected.includes(aliquot))}
+          onPress={() => selection.toggleAliquots(item.aliquots)}
+        />
+      );
+    }
+    return (
+      <AliquotRow
+        aliquot={item}
+        subtitle={formatVolume(item) ?? ""}
+        badgeSize={36}
+        isChecked
+        onPress={() => selection.toggleAliquots([item])}
+      />
+    );
+  }
+
+  const footnote = joinDetails(box.boxType, box.barcode);
+  return (
+    <SectionedList
+      items={[...groupBySample(box.aliquots), ...selected]}
+      getSection={(item) => ({
+        text: getText(item.aliquots ? "box.legend" : "selection.listTitle"),
+      })}
+      renderItem={renderLegendItem}
+      header={
+        <>
+          {summary}
+          <BoxMap {...cellProps} onDrop={selection.isSelecting ? undefined : handleDrop} />
+        </>
+      }
+      footer={
+        <AppText variant="small" color="mutedText" isCentered style={styles.footnote}>
+          {[getText(box.occupiedCount === 0 ? "box.emptyHint" : "box.dragHint"), footnote]
+            .filter(Boolean)
+            .join("\n")}
+        </AppText>
+      }
+      contentStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingBottom: FLOATING_ACTIONS_CLEARANCE },
+  summary: { paddingVertical: SPACING.md, paddingLeft: SPACING.xs },
+  footnote: { padding: SPACING.lg },
+});

@@ -1,0 +1,83 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SampleRow } from "@/components/aliquot/SampleRow";
+import { AppButton } from "@/components/button/AppButton";
+import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from "@/components/button/FloatingActions";
+import { SectionedList } from "@/components/card/SectionedList";
+import { EmptyListView } from "@/components/feedback/EmptyListView";
+import { QueryView } from "@/components/feedback/QueryView";
+import { SearchField } from "@/components/input/SearchField";
+import { ScreenFrame } from "@/components/layout/ScreenFrame";
+import { ScreenHeader } from "@/components/layout/ScreenHeader";
+import { SPACING } from "@/constants/theme";
+import { useOpenCreateForm } from "@/hooks/actions/useOpenCreateForm";
+import { useDebouncedValue } from "@/hooks/form/useDebouncedValue";
+import { useSelectedChildParams } from "@/hooks/navigation/useColumn";
+import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
+import { useSamples } from "@/hooks/queries/sampleQueries";
+import { getText } from "@/utils/locale";
+import { buildSortKey } from "@/utils/text";
+
+function getProjectSection({ project }) {
+  return { key: buildSortKey(project), text: project ?? getText("samples.noProject") };
+}
+
+export function SamplesScreen() {
+  const { openScreen } = useScreenNavigation();
+  const openCreateForm = useOpenCreateForm();
+  const selectedId = useSelectedChildParams().sampleId;
+  const [text, setText] = useState("");
+  const searchText = useDebouncedValue(text);
+  const query = useSamples({ text: searchText, order: "project" });
+  const addAction = {
+    icon: "plus",
+    label: getText("samples.add"),
+    onPress: () => openCreateForm("sample", { name: text }),
+  };
+
+  const emptyView = (
+    <EmptyListView
+      icon="test-tube"
+      title={getText(searchText ? "search.noMatches" : "samples.emptyTitle")}
+      message={getText(searchText ? "samples.noMatchesMessage" : "samples.emptyMessage")}
+    >
+      <AppButton {...addAction} />
+    </EmptyListView>
+  );
+
+  return (
+    <ScreenFrame>
+      <ScreenHeader title={getText("samples.title")} />
+      <View style={styles.search}>
+        <SearchField label={getText("samples.search")} value={text} onChangeText={setText} />
+      </View>
+      <QueryView query={query}>
+        {({ items }) => (
+          <SectionedList
+            items={items}
+            pagedQuery={query}
+            getSection={getProjectSection}
+            renderItem={(sample) => (
+              <SampleRow
+                sample={sample}
+                detail={sample.sampleType}
+                hasChevron
+                isHighlighted={sample.id === selectedId}
+                onPress={() => openScreen("Sample", { sampleId: sample.id })}
+              />
+            )}
+            emptyView={emptyView}
+            contentStyle={styles.content}
+          />
+        )}
+      </QueryView>
+      {query.data?.items.length > 0 && <FloatingActions primary={addAction} />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { padding: SPACING.md, paddingBottom: SPACING.xs },
+  content: { paddingBottom: FLOATING_ACTIONS_CLEARANCE },
+});

@@ -1,0 +1,27 @@
+import { StyleSheet } from "react-native";
+
+import { Scanner } from "@/components/scanner/Scanner";
+import { SheetFrame } from "@/components/sheet/SheetFrame";
+import { useSheet } from "@/contexts/SheetContext";
+import { normalizeBarcode } from "@/utils/barcode";
+import { getText } from "@/utils/locale";
+
+/** Reads one code for a barcode field. */
+export function BarcodeScanSheet({ onScan }) {
+  const { closeSheet, isTopmost } = useSheet();
+
+  async function handleScan(text) {
+    const barcode = normalizeBarcode(text);
+    onScan(barcode);
+    closeSheet();
+    return { isAccepted: true, text: barcode };
+  }
+
+  return (
+    <SheetFrame isFullHeight title={getText("scanner.scanBarcode")}>
+      <Scanner isActive={isTopmost} onScan={handleScan} style={styles.scanner} />
+    </SheetFrame>
+  );
+}
+
+const styles = StyleSheet.create({ scanner: { flex: 1 } });

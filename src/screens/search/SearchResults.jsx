@@ -1,0 +1,140 @@
+import { useNavigation } from "@react-navigation/native";
+import { useEffect, useState } from "react";
+import { AccessibilityInfo } from "react-native";
+
+import { AliquotRow } from "@/components/aliquot/AliquotRow";
+import { SampleRow } from "@/components/aliquot/SampleRow";
+import { AppButton } from "@/components/button/AppButton";
+import { SectionedList } from "@/components/card/SectionedList";
+import { EmptyListView } from "@/components/feedback/EmptyListView";
+import { RadioMark } from "@/components/input/RadioMark";
+import { BoxRow } from "@/components/storage/BoxRow";
+import { useSelectedChildParams } from "@/hooks/navigation/useColumn";
+import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
+import { setScanMode } from "@/hooks/store/scanListStore";
+import { formatSlotPath } from "@/utils/displayText";
+import { getText } from "@/utils/locale";
+
+const COLLAPSED_ROW_COUNT = 2;
+
+function describeAliquotResults(aliquots, searchQuery) {
+  if (!searchQuery) return getText("search.recent");
+  return getText(searchQuery.hasNextPage ? "search.atLeast" : "count.aliquots", {
+    count: aliquots.length,
+  });
+}
+
+function NoResults({ isSearching }) {
+  const navigation = useNavigation();
+
+  function openScanner() {
+    setScanMode("lookUp");
+    navigation.navigate("ScanTab");
+  }
+
+  return (
+    <EmptyListView
+      icon="magnify"
+      title={getText(isSearching ? "search.noMatches" : "search.emptyTitle")}
+      message={getText(isSearching ? "search.noMatchesMessage" : "search.emptyMessage")}
+    >
+      <AppButton icon="barcode-scan" label={getText("search.scan")} onPress={openScanner} />
+    </EmptyListView>
+  );
+}
+
+/** Matching boxes and samples, then `aliquots`. Without `searchQuery` these are the recent ones. */
+export function SearchResults({ aliquots, searchQuery, selection }) {
+  const { openScreen } = useScreenNavigation();
+  const selectedId = useSelectedChildParams().aliquotId;
+  const [expandedKinds, setExpandedKinds] = useState([]);
+  const matches = selection.isSelecting ? null : searchQuery?.data;
+  const records = { box: matches?.boxes ?? [], sample: matches?.samples ?? [], aliquot: aliquots };
+  const aliquotHeading = describeAliquotResults(aliquots, searchQuery);
+
+  const announcement = searchQuery && !searchQuery.isPlaceholderData ? aliquotHeading : null;
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+
+  const isCollapsed = (kind) =>
+    kind !== "aliquot" &&
+    records[kind].length > COLLAPSED_ROW_COUNT &&
+    !expandedKinds.includes(kind);
+  const items = Object.keys(records).flatMap((kind) =>
+    records[kind]
+      .slice(0, isCollapsed(kind) ? COLLAPSED_ROW_COUNT : undefined)
+      .map((record) => ({ id: record.id, kind, record })),
+  );
+
+  function getSection({ kind }) {
+    if (kind === "aliquot") return { text: aliquotHeading };
+    const text = getText(`search.${kind}Heading`);
+    const expandButton = isCollapsed(kind) && (
+      <AppButton
+        variant="text"
+        isCompact
+        label={getText("search.showMore", { count: records[kind].length - COLLAPSED_ROW_COUNT })}
+        onPress={() => setExpandedKinds([...expandedKinds, kind])}
+      />
+    );
+    return { text, children: expandButton };
+  }
+
+  function renderAliquot(aliquot) {
+    if (!selection.isSelecting) {
+      const openAliquot = () => openScreen("Aliquot", { aliquotId: aliquot.id });
+      return (
+        <AliquotRow
+          aliquot={aliquot}
+          isHighlighted={aliquot.id === selectedId}
+          onPress={openAliquot}
+        />
+      );
+    }
+    const isChecked = selection.selectedIds.includes(aliquot.id);
+    const isSelectable = aliquot.status === "in";
+    return (
+      <AliquotRow
+        aliquot={aliquot}
+        isChecked={isChecked}
+        isDisabled={!isSelectable}
+        {...(isSelectable && { trailing: <RadioMark isChecked={isChecked} /> })}
+        onPress={() => selection.toggleAliquots([aliquot])}
+      />
+    );
+  }
+
+  function renderItem({ id, kind, record }) {
+    if (kind === "aliquot") return renderAliquot(record);
+    if (kind === "box") {
+      return (
+        <BoxRow
+          box={record}
+          subtitle={formatSlotPath(record)}
+          hasChevron
+          onPress={() => openScreen("Box", { boxId: id })}
+        />
+      );
+    }
+    return (
+      <SampleRow
+        sample={record}
+        detail={record.project}
+        badgeSize={44}
+        hasChevron
+        onPress={() => openScreen("Sample", { sampleId: id })}
+      />
+    );
+  }
+
+  return (
+    <SectionedList
+      items={items}
+      pagedQuery={searchQuery}
+      getSection={getSection}
+      renderItem={renderItem}
+      emptyView={<NoResults isSearching={Boolean(searchQuery)} />}
+    />
+  );
+}

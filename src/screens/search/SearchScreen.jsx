@@ -1,0 +1,129 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppButton } from "@/components/button/AppButton";
+import { ChipGroup } from "@/components/chip/ChipGroup";
+import { ChoiceChip } from "@/components/chip/ChoiceChip";
+import { QueryView } from "@/components/feedback/QueryView";
+import { SearchField } from "@/components/input/SearchField";
+import { ActionBar } from "@/components/layout/ActionBar";
+import { HeaderBar } from "@/components/layout/HeaderBar";
+import { ScreenFrame } from "@/components/layout/ScreenFrame";
+import { SPACING } from "@/constants/theme";
+import { useDebouncedValue } from "@/hooks/form/useDebouncedValue";
+import { useAliquotSelection } from "@/hooks/navigation/useAliquotSelection";
+import { useIsScreenVisible } from "@/hooks/navigation/useColumn";
+import { useAliquotsByIds, useRecentAliquots } from "@/hooks/queries/aliquotQueries";
+import { useInventorySearch } from "@/hooks/queries/searchQueries";
+import { openSheet } from "@/hooks/store/overlayStore";
+import { SearchResults } from "@/screens/search/SearchResults";
+import { getText } from "@/utils/locale";
+
+const STATUS_FILTERS = [null, "in", "out", "overdue", "consumed"];
+
+function SearchHeader({ selection, selectableAliquots }) {
+  if (!selection.isSelecting) {
+    const selectAction = {
+      icon: "checkbox-multiple-marked-circle-outline",
+      label: getText("selection.start"),
+      onPress: selection.startSelection,
+    };
+    return (
+      <HeaderBar
+        title={getText("tabs.search")}
+        actions={[selectableAliquots.length > 0 && selectAction]}
+      />
+    );
+  }
+  return (
+    <HeaderBar
+      title={getText("selection.count", { count: selection.selectedIds.length })}
+      leadingAction={{
+        icon: "close",
+        label: getText("selection.end"),
+        onPress: selection.endSelection,
+      }}
+      actions={[
+        {
+          icon: "select-all",
+          label: getText("selection.all"),
+          onPress: () => selection.toggleAliquots(selectableAliquots),
+        },
+      ]}
+    />
+  );
+}
+
+function CheckoutBar({ selection }) {
+  const query = useAliquotsByIds(selection.selectedIds);
+  const count = selection.selectedIds.length;
+  const openCheckout = () =>
+    openSheet("checkout", {
+      aliquots: query.data,
+      hasPickList: true,
+      onDone: selection.endSelection,
+    });
+  return (
+    <ActionBar>
+      <AppButton
+        icon="tray-arrow-up"
+        label={getText("checkout.count", { count })}
+        isDisabled={!query.data?.length || query.isPlaceholderData}
+        onPress={openCheckout}
+      />
+    </ActionBar>
+  );
+}
+
+export function SearchScreen() {
+  const selection = useAliquotSelection();
+  const isVisible = useIsScreenVisible();
+  const [text, setText] = useState("");
+  const [status, setStatus] = useState(null);
+  const searchText = useDebouncedValue(text).trim();
+  const isSearching = searchText !== "" || status !== null;
+  const searchQuery = useInventorySearch(
+    { text: searchText, status },
+    { isEnabled: isSearching && isVisible },
+  );
+  const recentQuery = useRecentAliquots();
+  const aliquots = (isSearching ? searchQuery.data?.items : recentQuery.data) ?? [];
+
+  return (
+    <ScreenFrame>
+      <SearchHeader
+        selection={selection}
+        selectableAliquots={aliquots.filter((aliquot) => aliquot.status === "in")}
+      />
+      <View style={styles.controls}>
+        <SearchField label={getText("search.field")} value={text} onChangeText={setText} />
+        <ChipGroup isScrollable>
+          {STATUS_FILTERS.map((filter) => (
+            <ChoiceChip
+              key={filter}
+              label={getText(filter ? `status.${filter}` : "search.all")}
+              isSelected={filter === status}
+              onPress={() => setStatus(filter)}
+            />
+          ))}
+        </ChipGroup>
+      </View>
+      <QueryView query={isSearching ? searchQuery : recentQuery}>
+        {() => (
+          <SearchResults
+            // A new search starts at the top of its own list.
+            key={`${searchText} ${status}`}
+            aliquots={aliquots}
+            searchQuery={isSearching ? searchQuery : null}
+            selection={selection}
+          />
+        )}
+      </QueryView>
+      {selection.isSelecting && <CheckoutBar selection={selection} />}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { padding: SPACING.md, paddingBottom: SPACING.xs, gap: SPACING.sm },
+});
