@@ -1,0 +1,10 @@
+export function createFakeHaptics() {
+  const playedPatterns = [];
+  return {
+    playSuccess: () => playedPatterns.push("success"),
+    playRefusal: () => playedPatterns.push("refusal"),
+    playLift: () => playedPatterns.push("lift"),
+
+    getPlayedPatterns: () => [...playedPatterns],
+  };
+}

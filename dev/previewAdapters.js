@@ -1,0 +1,53 @@
+import { AccessibilityInfo, Dimensions, TextInput } from "react-native";
+
+import { createClockAdapter } from "@/adapters/clock";
+import { createRandomAdapter } from "@/adapters/random";
+import { createSqliteAdapter } from "@/adapters/sqlite";
+import { createStorageAdapter } from "@/adapters/storage";
+
+import { createBrowserFiles } from "./browserFiles";
+import { createFakeBilling } from "./fakeBilling";
+import { createFakeCamera } from "./fakeCamera";
+import { createFakeDevice } from "./fakeDevice";
+import { createFakeHaptics } from "./fakeHaptics";
+import { createFakeNotifications } from "./fakeNotifications";
+import { createFakeToast } from "./fakeToast";
+import { createFakeWatch } from "./fakeWatch";
+import { loadDemoInventory, simulateDatabaseError } from "./loadInventory";
+import { applyFontScale } from "./previewFontScale";
+
+const TABLET_MIN_SIDE = 600;
+
+// React Native APIs that the app and its libraries call and react-native-web lacks.
+TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
+AccessibilityInfo.sendAccessibilityEvent = () => {};
+
+/** The browser preview: real SQLite and storage, and fakes for the rest. */
+export function createDevAdapters() {
+  applyFontScale(Number(new URLSearchParams(window.location.search).get("fontScale") ?? 1));
+  const clock = createClockAdapter();
+  const { width, height } = Dimensions.get("window");
+  const adapters = {
+    clock,
+    random: createRandomAdapter(),
+    sqlite: createSqliteAdapter(),
+    storage: createStorageAdapter(),
+    billing: createFakeBilling({ clock }),
+    camera: createFakeCamera({ permission: "undetermined" }),
+    device: createFakeDevice({
+      type: Math.min(width, height) >= TABLET_MIN_SIDE ? "tablet" : "phone",
+    }),
+    files: createBrowserFiles(),
+    haptics: createFakeHaptics(),
+    notifications: createFakeNotifications({ clock }),
+    toast: createFakeToast(),
+    watch: createFakeWatch({ clock }),
+  };
+  // The end-to-end tests drive the fakes through this, as a person does through the dev panel.
+  globalThis.rimebox = {
+    ...adapters,
+    loadDemoInventory: () => loadDemoInventory(adapters),
+    simulateDatabaseError,
+  };
+  return adapters;
+}

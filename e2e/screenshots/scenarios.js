@@ -1,0 +1,264 @@
+import { setUpFirstBox } from "../support/journeys";
+
+const PASSWORD = "minus eighty degrees";
+const LONG_NAME = "Liquid nitrogen vapour-phase store, second floor annexe";
+
+async function openPlasmaBox(app) {
+  await app.loadDemoLab();
+  await app.openBox("ULT-1", "Rack B", "Plasma 2026");
+}
+
+async function showFirstLaunch(app, capture) {
+  await capture("first-launch");
+  for (const tab of ["Search", "Due", "Settings", "Scan"]) {
+    await app.tapTab(tab);
+    await capture(`empty-${tab.toLowerCase()}`);
+  }
+  await app.callFake("camera", "setPromptAnswer", "denied");
+  await app.tapControl("Allow camera");
+  await capture("scan-denied");
+  await app.tapTab("Freezers");
+  await app.tapControl("Add freezer");
+  await app.fillField("Set temperature (°C)", "20");
+  await app.tapControl("Save");
+  await capture("freezer-form-errors");
+  await app.tapControl("Close");
+  await capture("discard-dialog");
+  await app.tapControl("Discard");
+  await setUpFirstBox(app, {
+    freezerName: LONG_NAME,
+    rackName: LONG_NAME,
+    boxName: LONG_NAME,
+    capture,
+  });
+  await app.tapCell("A1");
+  await app.tapControl("New sample");
+  await app.fillField("Name", `${LONG_NAME}, ${LONG_NAME}`);
+  await capture("sample-form");
+  await app.tapControl("Collected: Not set");
+  await capture("date-picker");
+  await app.tapControl("OK");
+  await app.tapControl("Save");
+  await app.tapControl("Save");
+  await app.tapCell("A1");
+  await capture("aliquot-long-names");
+  await app.openApp(app.page.url());
+  await capture("freezers-long-names");
+  await app.tapControl("Add freezer");
+  await capture("upgrade");
+  await app.callFake("billing", "setSwitches", { refuse: true });
+  await app.tapControl("Buy");
+  await capture("upgrade-declined");
+  await app.callFake("billing", "setSwitches", { refuse: false });
+  await app.tapControl("Buy");
+  await capture("upgrade-success");
+}
+
+async function showStorage(app, capture) {
+  await openPlasmaBox(app);
+  await capture("box");
+  await app.tapControl("More actions for Plasma 2026");
+  await capture("box-menu");
+  await app.tapControl("Move box");
+  await app.tapControl(/^Dewar A, .* free slot/, "radio");
+  await capture("move-box");
+  await app.tapControl("Close");
+  await app.tapControl("Select row B");
+  await capture("selection");
+  await app.tapControl("Move");
+  await capture("position-batch");
+  await app.tapControl("Change box");
+  await capture("position-boxes");
+  await app.tapControl("Close");
+  await app.tapControl("End selection");
+  await app.tapControl("Add aliquots");
+  await capture("intake-empty");
+  await app.tapControl("Sample: Choose a sample");
+  await capture("sample-picker");
+  await app.tapControl(/^Serum pool B, /);
+  await app.fillField("Volume", "200");
+  await app.fillField("Count", "4");
+  await capture("intake");
+  await app.tapControl("Save");
+  await app.tapTab("Freezers");
+  await capture("freezers");
+  await app.tapControl(/^ULT-1, /);
+  await capture("freezer");
+  await app.tapControl(/^Rack B, /);
+  await capture("rack");
+  await app.tapControl("More actions for Rack B");
+  await app.tapControl("Move rack");
+  await capture("move-rack");
+  await app.tapControl("Close");
+  await app.tapControl("More actions for Rack B");
+  await app.tapControl("Delete rack");
+  await capture("delete-refused");
+}
+
+async function showMapGestures(app, capture) {
+  await openPlasmaBox(app);
+  await app.liftCell("E6");
+  await app.page.mouse.move(...(await app.getCenter(app.getCell("G5"))), { steps: 8 });
+  await capture("drag");
+  await app.page.mouse.up();
+  await app.dragCell("A1", "C1");
+  await capture("swap-dialog");
+  await app.tapControl("Cancel");
+  await app.tapCell("C7");
+  await app.tapControl(/^Show on the map/);
+  await capture("box-pointed");
+  await app.tapTab("Search");
+  await app.fillField("Name, barcode, project or place", "compound library", "searchbox");
+  await app.tapControl(/^Compound library, .*Slot/);
+  await capture("large-box");
+  await app.tapControl("Zoom in");
+  await capture("large-box-zoomed");
+  await app.tapControl("More actions for Compound library");
+  await app.tapControl("Show as list");
+  await capture("box-list");
+}
+
+async function showCustody(app, capture) {
+  await openPlasmaBox(app);
+  await app.tapCell("B3");
+  await capture("aliquot");
+  await app.tapControl("Edit aliquot");
+  await capture("edit-aliquot");
+  await app.tapControl("Close");
+  await app.tapControl("Check out");
+  await app.fillField("Holder", "Bench 2");
+  await app.fillField("Purpose", "ELISA");
+  await app.tapControl("Tomorrow", "radio");
+  await capture("check-out");
+  await app.tapControl("Check out");
+  await app.tapControl(/^Show on the map/);
+  await app.callFake("notifications", "setPermission", "denied");
+  await app.tapTab("Due");
+  await capture("due");
+  await app.tapControl(/^HEK293T P12, aliquot 3, /);
+  await capture("aliquot-overdue");
+  await app.tapControl("Return");
+  await app.fillField("Remaining volume (µL)", "180");
+  await capture("return");
+  await app.tapControl("Return to B8");
+  await app.tapControl("More actions for Aliquot");
+  await app.tapControl("Mark consumed");
+  await app.tapControl("Mark consumed");
+  await capture("aliquot-consumed");
+}
+
+async function showRecords(app, capture) {
+  await app.loadDemoLab();
+  await app.tapControl("Custody log");
+  await capture("custody-log");
+  await app.tapControl("Filter");
+  await app.tapControl("Deleted", "checkbox");
+  await app.tapControl("Returned", "checkbox");
+  await capture("log-filter");
+  await app.tapControl("Apply");
+  await capture("custody-log-filtered");
+  await app.tapTab("Freezers");
+  await app.tapControl("Samples");
+  await capture("samples");
+  await app.fillField("Search samples", "HEK293T P12", "searchbox");
+  await app.tapControl(/^HEK293T P12, /);
+  await capture("sample");
+  await app.tapTab("Search");
+  await capture("search-recent");
+  await app.fillField("Name, barcode, project or place", "zebrafish", "searchbox");
+  await capture("search-no-matches");
+  await app.fillField("Name, barcode, project or place", "p-12", "searchbox");
+  await capture("search");
+  await app.tapControl("Select vials");
+  await app.tapControl("Select all");
+  await capture("search-selection");
+  await app.tapControl(/^Check out \d+/);
+  await capture("pick-list");
+}
+
+async function showScanning(app, capture) {
+  await openPlasmaBox(app);
+  await app.tapControl("Scan vials");
+  await app.tapControl(/^Check box/);
+  for (const code of ["0364418239", "0364418240", "0364418207", "FR-9001"])
+    await app.scanCode(code);
+  await capture("check-box");
+  await app.tapControl("Show summary");
+  await capture("check-box-summary");
+  await app.tapControl("Done");
+  await app.tapControl("Scan vials");
+  await app.tapControl(/^Fill box/);
+  await capture("fill-box-setup");
+  await app.tapControl("Serum pool B");
+  await app.tapControl("Start scanning");
+  for (const code of ["FR-9001", "FR-9002"]) await app.scanCode(code);
+  await capture("fill-box");
+  await app.tapControl("Done");
+  await app.tapTab("Scan");
+  await capture("scan");
+  await app.scanCode("364418207");
+  await capture("scan-unknown");
+  await app.tapControl("Check out", "radio");
+  for (const code of ["0364418243", "0364418215", "0364418201"]) await app.scanCode(code);
+  await capture("scan-check-out");
+  await app.tapControl("Return", "radio");
+  await app.tapControl("Manual entry", "switch");
+  for (const code of ["0364418227", "0364418207"]) await app.scanCode(code);
+  await capture("scan-return");
+}
+
+async function showSettings(app, capture) {
+  await app.loadDemoLab();
+  await app.tapTab("Settings");
+  await capture("settings");
+  await app.getText(/^Rimebox \d/).scrollIntoViewIfNeeded();
+  await capture("settings-end");
+  await app.tapControl(/^Reminder time/);
+  await capture("reminder-time");
+  await app.tapControl("Close");
+  await app.tapControl(/^Export archive/);
+  await app.fillField("Password", PASSWORD);
+  await app.fillField("Repeat password", PASSWORD);
+  await capture("export");
+  const download = app.page.waitForEvent("download");
+  await app.tapControl("Export");
+  await capture("export-progress", { settleMs: 0 });
+  const archivePath = await (await download).path();
+  await capture("export-done");
+  await app.tapControl("Done");
+  await app.tapControl("Restore archive");
+  await capture("restore");
+  const fileChooser = app.page.waitForEvent("filechooser");
+  await app.tapControl("Choose file");
+  await (await fileChooser).setFiles(archivePath);
+  await app.fillField("Password", "wrong password");
+  await app.tapControl("Open archive");
+  await app.getText("Password incorrect or file damaged").waitFor();
+  await capture("restore-wrong-password");
+  await app.fillField("Password", PASSWORD);
+  await app.tapControl("Open archive");
+  await app.fillField("Type REPLACE to confirm", "REPLACE");
+  await capture("restore-preview");
+}
+
+async function showRecovery(app, capture) {
+  for (const code of ["DATABASE_DAMAGED", "DATABASE_NEWER", "STORAGE_FULL"]) {
+    await app.page.evaluate(
+      (errorCode) => globalThis.rimebox.simulateDatabaseError(errorCode),
+      code,
+    );
+    await capture(`recovery-${code.toLowerCase()}`);
+  }
+}
+
+/** Each scenario starts on a fresh install and calls `capture(name)` at every state worth a look. */
+export const SCENARIOS = {
+  "first launch": showFirstLaunch,
+  storage: showStorage,
+  "map gestures": showMapGestures,
+  custody: showCustody,
+  records: showRecords,
+  scanning: showScanning,
+  settings: showSettings,
+  recovery: showRecovery,
+};
