@@ -1,4 +1,4 @@
-import { AccessibilityInfo, Dimensions, TextInput } from "react-native";
+import { Dimensions } from "react-native";
 
 import { createClockAdapter } from "@/adapters/clock";
 import { createRandomAdapter } from "@/adapters/random";
@@ -15,15 +15,13 @@ import { createFakeToast } from "./fakeToast";
 import { createFakeWatch } from "./fakeWatch";
 import { loadDemoInventory, simulateDatabaseError } from "./loadInventory";
 import { applyFontScale } from "./previewFontScale";
+import { installPreviewShims } from "./previewShims";
 
 const TABLET_MIN_SIDE = 600;
 
-// React Native APIs that the app and its libraries call and react-native-web lacks.
-TextInput.State.currentlyFocusedInput = TextInput.State.currentlyFocusedField;
-AccessibilityInfo.sendAccessibilityEvent = () => {};
-
 /** The browser preview: real SQLite and storage, and fakes for the rest. */
 export function createDevAdapters() {
+  installPreviewShims();
   applyFontScale(Number(new URLSearchParams(window.location.search).get("fontScale") ?? 1));
   const clock = createClockAdapter();
   const { width, height } = Dimensions.get("window");

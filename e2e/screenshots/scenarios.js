@@ -39,7 +39,9 @@ async function showFirstLaunch(app, capture) {
   await capture("date-picker");
   await app.tapControl("OK");
   await app.tapControl("Save");
+  await app.getControl(/^Sample: Liquid/).waitFor();
   await app.tapControl("Save");
+  await app.getControl("Scan vials").waitFor();
   await app.tapCell("A1");
   await capture("aliquot-long-names");
   await app.openApp(app.page.url());

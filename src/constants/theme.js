@@ -63,6 +63,8 @@ export const STATUS_TONES = {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
 export const RADII = { chip: 8, input: 10, card: 12, button: 14, floatingButton: 18, sheet: 20 };
 export const SIZES = { touchTarget: 44, button: 50, floatingButton: 56, readableWidth: 600 };
+/** Paper draws a text input's outline this far below its top, to make room for the label. */
+export const FIELD_OUTLINE_OFFSET = 6;
 export const SHADOWS = {
   card: "0 1px 2px rgba(17, 24, 28, 0.08)",
   floating: "0 2px 6px rgba(0, 0, 0, 0.25)",

@@ -18,10 +18,11 @@ export function findStartCellError(box, cell, { movingAliquots = [], canSwap = f
 
 /**
  * Returns the cells that `count` aliquots take in `box` from `startCell` on, or fewer if it lacks
- * the room. The cells of `movingAliquots` count as empty, and with `canSwap` so does `startCell`.
+ * the room. The cells of `movingAliquots` may be reused, and with `canSwap` so may `startCell`.
  */
 export function planPlacement(box, { count, startCell, movingAliquots = [], canSwap = false }) {
   if (canSwap && startCell) return [startCell];
-  const firstCell = startCell ?? listEmptyCells(box, box.aliquots)[0];
-  return listEmptyCells(box, listOtherAliquots(box, movingAliquots), firstCell).slice(0, count);
+  const emptyCells = listEmptyCells(box, box.aliquots);
+  if (!startCell && emptyCells.length >= count) return emptyCells.slice(0, count);
+  return listEmptyCells(box, listOtherAliquots(box, movingAliquots), startCell).slice(0, count);
 }

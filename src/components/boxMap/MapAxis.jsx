@@ -7,20 +7,21 @@ import { formatRowLabel } from "@/utils/cell";
 import { getText } from "@/utils/locale";
 
 export const AXIS_THICKNESS = 26;
-const DENSE_PITCH = 18;
+// Below this distance between labels, two digits no longer fit at full size.
+const FULL_SIZE_PITCH = 19;
 
 function AxisLabel({ axis, index, geometry, transform, highlightedCell, onPress }) {
   const colors = useColors();
   const { pitch, minScale } = geometry;
   const isRow = axis === "row";
   const text = isRow ? formatRowLabel(index) : String(index + 1);
-  // A label keeps its fitted size at every zoom and only follows its row or column.
-  const length = pitch * minScale;
+  const length = Math.max(FULL_SIZE_PITCH, pitch * minScale);
 
   const positionStyle = useAnimatedStyle(() => {
     const { x, y, scale } = transform.get();
     const offset = (isRow ? y : x) + (index + 0.5) * pitch * scale - length / 2;
-    return { transform: [isRow ? { translateY: offset } : { translateX: offset }] };
+    const translation = isRow ? { translateY: offset } : { translateX: offset };
+    return { transform: [translation, { scale: Math.min(1, (pitch * scale) / FULL_SIZE_PITCH) }] };
   });
   const colorStyle = useAnimatedStyle(() => ({
     color: highlightedCell.get()?.[axis] === index ? colors.primary : colors.mutedText,
@@ -37,12 +38,9 @@ function AxisLabel({ axis, index, geometry, transform, highlightedCell, onPress 
         aria-hidden={!onPress}
         disabled={!onPress}
         onPress={() => onPress(axis, index)}
-        style={styles.button}
+        style={({ pressed }) => [styles.button, pressed && styles.pressed]}
       >
-        <Animated.Text
-          allowFontScaling={false}
-          style={[styles.text, { fontSize: length < DENSE_PITCH ? length * 0.62 : 12 }, colorStyle]}
-        >
+        <Animated.Text allowFontScaling={false} style={[styles.text, colorStyle]}>
           {text}
         </Animated.Text>
       </Pressable>
@@ -70,5 +68,6 @@ const styles = StyleSheet.create({
   axis: { overflow: "hidden" },
   label: { position: "absolute" },
   button: { flex: 1, alignItems: "center", justifyContent: "center" },
-  text: { fontFamily: FONTS.medium },
+  pressed: { opacity: 0.4 },
+  text: { fontFamily: FONTS.medium, fontSize: 12 },
 });

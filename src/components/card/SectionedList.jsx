@@ -67,7 +67,7 @@ export function SectionedList({
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      ListFooterComponent={footer || null}
       ListEmptyComponent={emptyView}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

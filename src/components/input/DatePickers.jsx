@@ -19,6 +19,7 @@ export function CalendarModal(props) {
       visible
       locale={LOCALE}
       startWeekOnMonday
+      emptyLabel={getText("common.pickDate")}
       saveLabel={getText("common.ok")}
       animationType={isMotionReduced ? "none" : "fade"}
       {...props}

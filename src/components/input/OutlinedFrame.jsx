@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 
 import { FieldMessage } from "@/components/input/FieldMessage";
 import { AppText } from "@/components/text/AppText";
-import { FONTS, RADII, SPACING } from "@/constants/theme";
+import { FIELD_OUTLINE_OFFSET, FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/AppearanceContext";
 
 /** The outline and floating label of a TextField, around controls that are not one text input. */
@@ -31,7 +31,8 @@ export function OutlinedFrame({ label, errorText, style, children }) {
 
 const styles = StyleSheet.create({
   frame: {
-    minHeight: 50,
+    marginTop: FIELD_OUTLINE_OFFSET,
+    minHeight: SIZES.button,
     flexDirection: "row",
     alignItems: "center",
     borderWidth: 1,

@@ -5,7 +5,7 @@ import { TextInput } from "react-native-paper";
 import { IconAction } from "@/components/button/IconAction";
 import { FieldMessage } from "@/components/input/FieldMessage";
 import { SheetAwareInput } from "@/components/input/SheetAwareInput";
-import { FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
+import { FIELD_OUTLINE_OFFSET, FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
 
 function renderInput(props) {
   return <SheetAwareInput {...props} />;
@@ -75,5 +75,11 @@ const styles = StyleSheet.create({
   multiline: { minHeight: 96 },
   code: { fontFamily: FONTS.mono },
   beforeAction: { paddingRight: SIZES.touchTarget + SPACING.sm },
-  action: { position: "absolute", top: 0, bottom: 0, right: SPACING.xs, justifyContent: "center" },
+  action: {
+    position: "absolute",
+    top: FIELD_OUTLINE_OFFSET,
+    bottom: 0,
+    right: SPACING.xs,
+    justifyContent: "center",
+  },
 });

@@ -5,7 +5,7 @@ import { ChoiceChip } from "@/components/chip/ChoiceChip";
 import { FieldMessage } from "@/components/input/FieldMessage";
 import { FormTextField } from "@/components/input/TextField";
 import { VOLUME_UNITS } from "@/constants/inventory";
-import { SPACING } from "@/constants/theme";
+import { FIELD_OUTLINE_OFFSET, SPACING } from "@/constants/theme";
 import { getText } from "@/utils/locale";
 
 /** The form's `volume` and `volumeUnit` on one line, followed by `children`. */
@@ -22,14 +22,16 @@ export function VolumeFields({ form, children }) {
           hasExternalMessage
           style={styles.volume}
         />
-        {VOLUME_UNITS.map((unit) => (
-          <ChoiceChip
-            key={unit}
-            label={unit}
-            isSelected={unit === volumeUnit}
-            onPress={() => form.setField("volumeUnit", unit)}
-          />
-        ))}
+        <View role="radiogroup" style={styles.units}>
+          {VOLUME_UNITS.map((unit) => (
+            <ChoiceChip
+              key={unit}
+              label={unit}
+              isSelected={unit === volumeUnit}
+              onPress={() => form.setField("volumeUnit", unit)}
+            />
+          ))}
+        </View>
         {children}
       </View>
       <FieldMessage errorText={form.errors.volume?.message} />
@@ -41,9 +43,10 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
     flexWrap: "wrap",
-    alignItems: "center",
+    alignItems: "flex-start",
     columnGap: SPACING.sm,
-    rowGap: SPACING.lg,
+    rowGap: SPACING.md,
   },
+  units: { flexDirection: "row", gap: SPACING.xs, marginTop: FIELD_OUTLINE_OFFSET + 3 },
   volume: { flexGrow: 1, flexBasis: 96, minWidth: 96 },
 });

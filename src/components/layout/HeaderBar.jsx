@@ -13,8 +13,8 @@ export function HeaderBar({ title, subtitle, leadingAction, actions = [] }) {
   const insets = useSafeAreaInsets();
   const hasLargeText = useHasLargeText();
   const trailingActions = actions.filter(Boolean);
-  // Equal sides keep the title centered; large text needs the space more.
-  const sideWidth = hasLargeText ? 0 : SIZES.touchTarget * Math.max(1, trailingActions.length);
+  // This balances the trailing actions to center the title, and shrinks when the title needs room.
+  const spacerWidth = SIZES.touchTarget * Math.max(0, trailingActions.length - 1);
   const frame = {
     paddingTop: insets.top,
     backgroundColor: colors.surface,
@@ -22,9 +22,8 @@ export function HeaderBar({ title, subtitle, leadingAction, actions = [] }) {
   };
   return (
     <View style={[styles.header, frame]}>
-      <View style={[styles.leading, { width: Math.max(sideWidth, SIZES.touchTarget) }]}>
-        {leadingAction && <IconAction {...leadingAction} />}
-      </View>
+      <View style={styles.side}>{leadingAction && <IconAction {...leadingAction} />}</View>
+      <View style={[styles.spacer, { width: spacerWidth }]} />
       <View style={styles.titles}>
         <AppText role="heading" variant="title" numberOfLines={hasLargeText ? 2 : 1} isCentered>
           {title}
@@ -35,7 +34,7 @@ export function HeaderBar({ title, subtitle, leadingAction, actions = [] }) {
           </AppText>
         )}
       </View>
-      <View style={styles.trailing}>
+      <View style={styles.side}>
         {trailingActions.map((action) => (
           <IconAction key={action.icon} {...action} />
         ))}
@@ -51,7 +50,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.xs,
     borderBottomWidth: 1,
   },
-  leading: { flexDirection: "row" },
-  titles: { flex: 1, minHeight: 56, justifyContent: "center", paddingVertical: SPACING.xs },
-  trailing: { flexDirection: "row", minWidth: SIZES.touchTarget },
+  spacer: { flexShrink: 1000 },
+  titles: {
+    flexGrow: 1,
+    flexShrink: 1,
+    minHeight: 56,
+    justifyContent: "center",
+    paddingVertical: SPACING.xs,
+  },
+  side: { flexDirection: "row", minWidth: SIZES.touchTarget },
 });

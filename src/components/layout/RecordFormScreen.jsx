@@ -35,4 +35,4 @@ export function RecordFormScreen({ form, saveRecord, navigateAfterSave, children
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: SPACING.lg, gap: SPACING.lg } });
+const styles = StyleSheet.create({ card: { paddingBottom: SPACING.lg } });

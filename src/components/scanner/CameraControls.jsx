@@ -11,10 +11,10 @@ const CONTROLS = [
   { name: "isTyping", icon: "keyboard-outline", labelKey: "scanner.manualEntry" },
 ];
 
-/** `switches` holds a boolean under each control's name. */
-export function CameraControls({ switches, onChange }) {
+/** `switches` holds a boolean under each control's name. `isVertical` suits a low scanner. */
+export function CameraControls({ switches, isVertical, onChange }) {
   return (
-    <View style={styles.row}>
+    <View style={isVertical ? styles.column : styles.row}>
       {CONTROLS.map(({ name, icon, labelKey }) => {
         const isOn = switches[name];
         return (
@@ -39,6 +39,7 @@ export function CameraControls({ switches, onChange }) {
 
 const styles = StyleSheet.create({
   row: { marginTop: "auto", flexDirection: "row", justifyContent: "center", gap: SPACING.lg },
+  column: { position: "absolute", right: SPACING.md, bottom: SPACING.sm, gap: SPACING.xs },
   control: {
     width: SIZES.button,
     height: SIZES.button,

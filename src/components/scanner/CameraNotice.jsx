@@ -32,5 +32,5 @@ export function CameraNotice({ state, hasIcon, onRequestPermission }) {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, alignItems: "center", justifyContent: "center", gap: SPACING.sm },
-  message: { maxWidth: 340 },
+  message: { maxWidth: 340, marginBottom: SPACING.xs },
 });

@@ -8,14 +8,14 @@ import { CameraNotice } from "@/components/scanner/CameraNotice";
 import { ManualCodeEntry } from "@/components/scanner/ManualCodeEntry";
 import { Reticle } from "@/components/scanner/Reticle";
 import { useScanQueue } from "@/components/scanner/useScanQueue";
-import { CAMERA_COLORS, DARK_COLORS, SPACING } from "@/constants/theme";
+import { CAMERA_COLORS, DARK_COLORS, SIZES, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/contexts/AdaptersContext";
 import { AppearanceContext, useAppearance } from "@/contexts/AppearanceContext";
 import { useIsInForeground } from "@/hooks/lifecycle/appState";
 import { useKeepAwake } from "@/hooks/lifecycle/useKeepAwake";
 import { usePermission } from "@/hooks/queries/permissionQueries";
 
-const MIN_HEIGHT_FOR_ICON = 400;
+const COMPACT_HEIGHT = 340;
 
 /**
  * The one scanner. `onScan(text)` resolves to `{ isAccepted, text }`, which is shown, felt and
@@ -37,6 +37,7 @@ export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
   const { lastResult, enqueueCode, handleCameraCode } = useScanQueue(onScan, isRunning);
   // Scanning needs no touches, so the idle timer would lock the phone in mid-batch.
   useKeepAwake(isRunning);
+  const isCompact = viewSize !== null && viewSize.height < COMPACT_HEIGHT;
   const resultTone = lastResult?.isAccepted ? "success" : "warning";
 
   return (
@@ -63,19 +64,23 @@ export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
         )}
         <View style={[styles.overlay, { marginTop: topInset }]}>
           {children}
-          {(hasNotice || switches.isTyping) && (
-            <ManualCodeEntry autoFocus={switches.isTyping} onSubmit={enqueueCode} />
+          <View style={[styles.messages, hasCamera && isCompact && styles.besideControls]}>
+            {(hasNotice || switches.isTyping) && (
+              <ManualCodeEntry autoFocus={switches.isTyping} onSubmit={enqueueCode} />
+            )}
+            <NoticeBanner
+              text={lastResult?.text}
+              tone={resultTone}
+              icon={lastResult?.isAccepted ? "check-circle-outline" : undefined}
+            />
+          </View>
+          {hasCamera && (
+            <CameraControls switches={switches} isVertical={isCompact} onChange={setSwitches} />
           )}
-          <NoticeBanner
-            text={lastResult?.text}
-            tone={resultTone}
-            icon={lastResult?.isAccepted ? "check-circle-outline" : undefined}
-          />
-          {hasCamera && <CameraControls switches={switches} onChange={setSwitches} />}
           {hasNotice && (
             <CameraNotice
               state={cameraState}
-              hasIcon={viewSize?.height >= MIN_HEIGHT_FOR_ICON}
+              hasIcon={!isCompact}
               onRequestPermission={requestPermission}
             />
           )}
@@ -87,5 +92,7 @@ export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
 
 const styles = StyleSheet.create({
   scanner: { backgroundColor: CAMERA_COLORS.background, overflow: "hidden" },
+  messages: { gap: SPACING.sm },
+  besideControls: { marginRight: SIZES.button + SPACING.sm },
   overlay: { ...READABLE_WIDTH_STYLE, flex: 1, padding: SPACING.md, gap: SPACING.sm },
 });

@@ -7,7 +7,8 @@ import { endSelection } from "@/hooks/store/selectionStore";
 /** The first element of every query key that reads the database. */
 export const INVENTORY_KEY = "inventory";
 
-function handleDatabaseDamage(error) {
+/** Switches to the recovery screen if `error` says that the open database is damaged. */
+export function handleDatabaseDamage(error) {
   const { database } = useDatabaseStore.getState();
   if (error.code !== "DATABASE_DAMAGED" || !database) return;
   useDatabaseStore.setState({ database: null, error });

@@ -7,6 +7,8 @@ import { BoxMap } from "@/components/boxMap/BoxMap";
 import { CellList } from "@/components/boxMap/CellList";
 import { FLOATING_ACTIONS_CLEARANCE } from "@/components/button/FloatingActions";
 import { SectionedList } from "@/components/card/SectionedList";
+import { ChipGroup } from "@/components/chip/ChipGroup";
+import { ChoiceChip } from "@/components/chip/ChoiceChip";
 import { FillSummary } from "@/components/storage/FillSummary";
 import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
@@ -27,6 +29,34 @@ function groupBySample(aliquots) {
     ...sample,
     storedCount: sample.aliquots.length,
   }));
+}
+
+/** The legend while selecting: one chip selects all of a sample's aliquots in the box. */
+function SampleChips({ samples, selected, onToggle }) {
+  return (
+    <View style={styles.chips}>
+      <ChipGroup isScrollable>
+        {samples.map(({ id, name, aliquots }) => (
+          <ChoiceChip
+            key={id}
+            role="checkbox"
+            label={name}
+            isSelected={aliquots.every((aliquot) => selected.includes(aliquot))}
+            onPress={() => onToggle(aliquots)}
+          />
+        ))}
+      </ChipGroup>
+    </View>
+  );
+}
+
+function BoxFootnote({ box }) {
+  const hint = getText(box.occupiedCount === 0 ? "box.emptyHint" : "box.dragHint");
+  return (
+    <AppText variant="small" color="mutedText" isCentered style={styles.footnote}>
+      {[hint, joinDetails(box.boxType, box.barcode)].filter(Boolean).join("\n")}
+    </AppText>
+  );
 }
 
 /** The box as a map over its legend, or as a list, with the same actions in both. */
@@ -66,49 +96,44 @@ export function BoxContent({ box, isList, pointedCell, selected, selection }) {
   );
   if (isList) return <CellList {...cellProps} header={summary} contentStyle={styles.content} />;
 
-  function renderLegendItem(item) {
-    if (item.aliquots) {
-      return (
-        <SampleRow
-          sample={item}
-          detail={item.project}
-          isChecked={item.aliquots.every((aliquot) => selected.includes(aliquot))}
-          onPress={() => selection.toggleAliquots(item.aliquots)}
-        />
-      );
-    }
-    return (
-      <AliquotRow
-        aliquot={item}
-        subtitle={formatVolume(item) ?? ""}
-        badgeSize={36}
-        isChecked
-        onPress={() => selection.toggleAliquots([item])}
-      />
-    );
-  }
+  const samples = groupBySample(box.aliquots);
+  const header = (
+    <>
+      {summary}
+      <BoxMap {...cellProps} onDrop={selection.isSelecting ? undefined : handleDrop} />
+      {selection.isSelecting && (
+        <SampleChips samples={samples} selected={selected} onToggle={selection.toggleAliquots} />
+      )}
+    </>
+  );
 
-  const footnote = joinDetails(box.boxType, box.barcode);
+  const renderSample = (sample) => (
+    <SampleRow
+      sample={sample}
+      detail={sample.project}
+      onPress={() => selection.toggleAliquots(sample.aliquots)}
+    />
+  );
+  const renderSelectedAliquot = (aliquot) => (
+    <AliquotRow
+      aliquot={aliquot}
+      subtitle={formatVolume(aliquot) ?? ""}
+      badgeSize={36}
+      isChecked
+      onPress={() => selection.toggleAliquots([aliquot])}
+    />
+  );
+
+  // One list serves both modes, so that the map in its header keeps its zoom.
   return (
     <SectionedList
-      items={[...groupBySample(box.aliquots), ...selected]}
-      getSection={(item) => ({
-        text: getText(item.aliquots ? "box.legend" : "selection.listTitle"),
+      header={header}
+      items={selection.isSelecting ? selected : samples}
+      getSection={() => ({
+        text: getText(selection.isSelecting ? "selection.listTitle" : "box.legend"),
       })}
-      renderItem={renderLegendItem}
-      header={
-        <>
-          {summary}
-          <BoxMap {...cellProps} onDrop={selection.isSelecting ? undefined : handleDrop} />
-        </>
-      }
-      footer={
-        <AppText variant="small" color="mutedText" isCentered style={styles.footnote}>
-          {[getText(box.occupiedCount === 0 ? "box.emptyHint" : "box.dragHint"), footnote]
-            .filter(Boolean)
-            .join("\n")}
-        </AppText>
-      }
+      renderItem={(item) => (item.aliquots ? renderSample(item) : renderSelectedAliquot(item))}
+      footer={!selection.isSelecting && <BoxFootnote box={box} />}
       contentStyle={styles.content}
     />
   );
@@ -117,5 +142,6 @@ export function BoxContent({ box, isList, pointedCell, selected, selection }) {
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_ACTIONS_CLEARANCE },
   summary: { paddingVertical: SPACING.md, paddingLeft: SPACING.xs },
+  chips: { paddingTop: SPACING.md },
   footnote: { padding: SPACING.lg },
 });

@@ -57,6 +57,7 @@ function VolumeButton({ row: { key, aliquot, volume = aliquot.volume } }) {
 function ScanRow({ mode, row }) {
   const isReturning = mode === "return" && !row.refusal;
   const skippedChip = { tone: "warning", label: getText("scan.skipped") };
+  const acceptedChip = isReturning ? null : { tone: "success", label: getText("scan.added") };
   const actions = (
     <View style={styles.actions}>
       {isReturning && <VolumeButton row={row} />}
@@ -83,7 +84,7 @@ function ScanRow({ mode, row }) {
     <AliquotRow
       aliquot={row.aliquot}
       subtitle={row.refusal}
-      chip={row.refusal ? skippedChip : null}
+      chip={row.refusal ? skippedChip : acceptedChip}
       badgeSize={isReturning ? RETURN_BADGE_SIZE : undefined}
       action={actions}
     />
