@@ -4,7 +4,7 @@ import { AppButton } from "@/components/button/AppButton";
 import { EmptyListView } from "@/components/feedback/EmptyListView";
 import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { removeAllSheets } from "@/hooks/store/overlayStore";
+import { resetScreenState } from "@/hooks/queries/queryClient";
 import { getText } from "@/utils/locale";
 
 export class RenderErrorBoundary extends Component {
@@ -15,7 +15,7 @@ export class RenderErrorBoundary extends Component {
   }
 
   restartApp = () => {
-    removeAllSheets();
+    resetScreenState();
     this.setState({ hasError: false });
   };
 

@@ -1,7 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useServiceContext } from "@/hooks/queries/serviceHooks";
 import { useFeedback } from "@/hooks/actions/useFeedback";
+import { handleDatabaseDamage } from "@/hooks/queries/queryClient";
+import { useServiceContext } from "@/hooks/queries/serviceHooks";
 import { openSheet } from "@/hooks/store/overlayStore";
 import { checkCanCreate } from "@/services/planService";
 
@@ -21,6 +22,7 @@ export function useOpenCreateForm() {
   return function openCreateForm(kind, params) {
     const openForm = () => navigation.navigate(FORM_ROUTES[kind], params);
     checkCanCreate(context, { kind }).then(openForm, (error) => {
+      handleDatabaseDamage(error);
       if (error.code !== "PLAN_REQUIRED") feedback.reportError(error);
       else openSheet("upgrade", { reason: error.params.reason, onUpgraded: openForm });
     });

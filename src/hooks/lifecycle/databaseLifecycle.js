@@ -1,14 +1,11 @@
 import { handleInventoryReplacement } from "@/hooks/queries/queryClient";
 import { useDatabaseStore } from "@/hooks/store/databaseStore";
+import { updateSettings } from "@/hooks/store/settingsStore";
 import { openEmptyInventory, openInventory } from "@/services/databaseService";
 
 function storeDatabase(opening) {
-  return opening.then(
-    (database) => {
-      handleInventoryReplacement();
-      useDatabaseStore.setState({ database, error: null });
-    },
-    (error) => useDatabaseStore.setState({ database: null, error }),
+  return opening.then(handleInventoryReplacement, (error) =>
+    useDatabaseStore.setState({ database: null, error }),
   );
 }
 
@@ -18,6 +15,7 @@ export function connectDatabase(sqlite) {
 }
 
 /** Sets a damaged database aside and continues with an empty one. */
-export function connectEmptyDatabase(sqlite) {
-  return storeDatabase(openEmptyInventory(sqlite));
+export async function connectEmptyDatabase(sqlite) {
+  await storeDatabase(openEmptyInventory(sqlite));
+  if (useDatabaseStore.getState().database) updateSettings({ lastExportedAt: null });
 }

@@ -1,5 +1,5 @@
 import { useAdapters } from "@/contexts/AdaptersContext";
-import { handleInventoryReplacement } from "@/hooks/queries/queryClient";
+import { handleInventoryReplacement, rethrowAfterDamageCheck } from "@/hooks/queries/queryClient";
 import { useServiceContext, useServiceQuery } from "@/hooks/queries/serviceHooks";
 import { useDatabaseStore } from "@/hooks/store/databaseStore";
 import { updateSettings } from "@/hooks/store/settingsStore";
@@ -25,7 +25,9 @@ export function useExport() {
   const { files, random } = useAdapters();
   return {
     createArchive: (options) =>
-      exportArchive(context, { ...options, getRandomBytes: random.getBytes }),
+      exportArchive(context, { ...options, getRandomBytes: random.getBytes }).catch(
+        rethrowAfterDamageCheck,
+      ),
     async shareArchive(archive) {
       await files.shareFile(archive);
       updateSettings({ lastExportedAt: archive.exportedAt });
@@ -37,6 +39,11 @@ export function useRestore() {
   const context = useServiceContext();
   const { files, sqlite } = useAdapters();
 
+  async function replaceOpenInventory(inventory) {
+    await replaceInventory(context, { inventory }).catch(rethrowAfterDamageCheck);
+    handleInventoryReplacement();
+  }
+
   async function replaceDamagedInventory(inventory) {
     const database = await openEmptyInventory(sqlite);
     try {
@@ -45,7 +52,7 @@ export function useRestore() {
       await database.close();
       throw error;
     }
-    useDatabaseStore.setState({ database, error: null });
+    handleInventoryReplacement(database);
   }
 
   return {
@@ -55,10 +62,11 @@ export function useRestore() {
       return pickedFile && { name: pickedFile.name, bytes: await readArchiveFile(pickedFile) };
     },
     unlockArchive: (options) => openArchive(context, options),
-    async replaceAll(inventory) {
-      if (context.database) await replaceInventory(context, { inventory });
+    async replaceAll({ inventory, exportedAt }) {
+      if (context.database) await replaceOpenInventory(inventory);
       else await replaceDamagedInventory(inventory);
-      handleInventoryReplacement();
+      // The archive is the latest export of the inventory that the device now holds.
+      updateSettings({ lastExportedAt: exportedAt });
     },
   };
 }

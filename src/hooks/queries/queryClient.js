@@ -1,18 +1,35 @@
 import { MutationCache, QueryCache, QueryClient } from "@tanstack/react-query";
 
 import { useDatabaseStore } from "@/hooks/store/databaseStore";
+import { removeAllSheets, resolveDialog } from "@/hooks/store/overlayStore";
 import { clearScanLists } from "@/hooks/store/scanListStore";
 import { endSelection } from "@/hooks/store/selectionStore";
 
 /** The first element of every query key that reads the database. */
 export const INVENTORY_KEY = "inventory";
 
+/** Discards the screens' state that is held outside the navigator and would outlive its restart. */
+export function resetScreenState() {
+  queryClient.removeQueries({ queryKey: [INVENTORY_KEY] });
+  removeAllSheets();
+  resolveDialog(false);
+  endSelection();
+}
+
 /** Switches to the recovery screen if `error` says that the open database is damaged. */
 export function handleDatabaseDamage(error) {
   const { database } = useDatabaseStore.getState();
   if (error.code !== "DATABASE_DAMAGED" || !database) return;
+  resetScreenState();
   useDatabaseStore.setState({ database: null, error });
-  database.close();
+  // Recovery opens a new connection, so it does not depend on this one closing.
+  database.close().catch(() => {});
+}
+
+/** The rejection handler for a service call that bypasses the query and mutation caches. */
+export function rethrowAfterDamageCheck(error) {
+  handleDatabaseDamage(error);
+  throw error;
 }
 
 // The data is local: nothing waits for a network, a retry cannot help, and only a write or the
@@ -36,12 +53,16 @@ export function handleInventoryWrite() {
   return refetchInventory();
 }
 
-/** Discards everything that refers to the previous inventory, and restarts navigation. */
-export function handleInventoryReplacement() {
-  queryClient.removeQueries({ queryKey: [INVENTORY_KEY] });
-  endSelection();
+/**
+ * Discards everything that refers to the previous inventory, and restarts navigation. `database` is
+ * the connection that holds the new one, if that differs.
+ */
+export function handleInventoryReplacement(database = useDatabaseStore.getState().database) {
+  resetScreenState();
   clearScanLists();
   useDatabaseStore.setState(({ revision, generation }) => ({
+    database,
+    error: null,
     revision: revision + 1,
     generation: generation + 1,
   }));

@@ -27,7 +27,7 @@ export function RestorePreview({ archive }) {
   usePreventRemove(isReplacing, () => feedback.reportRefusal(getText("restore.inProgress")));
 
   const submitForm = form.createSubmitHandler(async () => {
-    await replaceAll(archive.inventory);
+    await replaceAll(archive);
     feedback.reportSuccess(getText("restore.done"));
   });
 

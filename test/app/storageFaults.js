@@ -1,0 +1,35 @@
+export const DAMAGE_MESSAGE = "database disk image is malformed";
+export const FULL_DISK_MESSAGE = "database or disk is full";
+
+/**
+ * Wraps `adapters.sqlite`; call it before the launch. After `failStatements(pattern, message)`, the
+ * app's statements that match `pattern` fail with SQLite's `message`, until `clearFault()`.
+ */
+export function installStorageFaults(adapters) {
+  const { sqlite } = adapters;
+  let fault = null;
+
+  function addFault(runStatement) {
+    return async (sql, params) => {
+      if (fault?.pattern.test(sql)) throw new Error(fault.message);
+      return runStatement(sql, params);
+    };
+  }
+
+  adapters.sqlite = {
+    ...sqlite,
+    async openConnection() {
+      const { execute, run, getAll, close } = await sqlite.openConnection();
+      return { execute: addFault(execute), run: addFault(run), getAll: addFault(getAll), close };
+    },
+  };
+
+  return {
+    failStatements(pattern, message) {
+      fault = { pattern, message };
+    },
+    clearFault() {
+      fault = null;
+    },
+  };
+}
