@@ -6,8 +6,12 @@ function subscribeToAppState(listener) {
   return () => subscription.remove();
 }
 
+export function isInForeground() {
+  return AppState.currentState !== "background";
+}
+
 export function useIsInForeground() {
-  return useSyncExternalStore(subscribeToAppState, () => AppState.currentState !== "background");
+  return useSyncExternalStore(subscribeToAppState, isInForeground);
 }
 
 /** Calls `callback` each time the app returns to the foreground. */

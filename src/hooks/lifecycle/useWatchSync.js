@@ -1,14 +1,14 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useRef } from "react";
 
 import { useAdapters } from "@/contexts/AdaptersContext";
 import { useFeedback } from "@/hooks/actions/useFeedback";
-import { useOnForeground } from "@/hooks/lifecycle/appState";
-import { handleInventoryWrite } from "@/hooks/queries/queryClient";
+import { isInForeground, useOnForeground } from "@/hooks/lifecycle/appState";
+import { handleDatabaseDamage, handleInventoryWrite } from "@/hooks/queries/queryClient";
 import { useServiceContext } from "@/hooks/queries/serviceHooks";
 import { useDatabaseStore } from "@/hooks/store/databaseStore";
 import { getSuggestedHolder } from "@/hooks/store/settingsStore";
 import { syncWatch } from "@/services/watchService";
-import { getText } from "@/utils/locale";
+import { getErrorText, getText } from "@/utils/locale";
 
 function describeRejections(rejections) {
   if (rejections.length > 1) return getText("watch.severalRejected", { count: rejections.length });
@@ -22,15 +22,25 @@ export function useWatchSync() {
   const { watch } = useAdapters();
   const feedback = useFeedback();
   const revision = useDatabaseStore((state) => state.revision);
+  const unreportedRejectionsRef = useRef([]);
+
+  // iOS delivers actions in the background too, where nobody would see the toast.
+  function reportRejections(rejections) {
+    unreportedRejectionsRef.current.push(...rejections);
+    if (unreportedRejectionsRef.current.length === 0 || !isInForeground()) return;
+    feedback.reportRefusal(describeRejections(unreportedRejectionsRef.current.splice(0)));
+  }
 
   // After a failure the actions stay in the inbox, and the next sync applies them.
   async function runSync() {
-    const { appliedCount, rejections } = await syncWatch(context, {
+    const { appliedCount, rejections, error } = await syncWatch(context, {
       watch,
       holder: getSuggestedHolder(),
     });
     if (appliedCount > 0) handleInventoryWrite();
-    if (rejections.length > 0) feedback.reportRefusal(describeRejections(rejections));
+    if (error) handleDatabaseDamage(error);
+    if (error?.code === "STORAGE_FULL") feedback.reportRefusal(getErrorText(error));
+    reportRejections(rejections);
   }
 
   const handleChange = useEffectEvent(runSync);
