@@ -32,51 +32,101 @@ function Benefits() {
   ));
 }
 
-function UpgradeSuccess({ onUpgraded }) {
-  const { closeSheet } = useSheet();
+function describeTerms(product) {
+  const trialTerms = product.trialDayCount && getText("upgrade.trialTerms", product);
+  const renewalTerms = getText(`upgrade.terms.${product.period}`, product);
+  return [trialTerms, renewalTerms].filter(Boolean).join(" ");
+}
 
-  function resumeTask() {
-    closeSheet();
-    onUpgraded?.();
+function ProductChooser({ query, selectedProduct, onSelect }) {
+  if (query.isPending) return <LoadingPlaceholder heights={[52, 52, 52]} />;
+  if (query.isError) {
+    return (
+      <NoticeBanner
+        tone="warning"
+        icon="cloud-off-outline"
+        text={getText("errors.STORE_UNREACHABLE")}
+        action={{ label: getText("common.retry"), onPress: () => query.refetch() }}
+      />
+    );
   }
-
   return (
-    <SheetFrame
-      leading={<IconTile icon="check-decagram" tone="success" />}
-      title={getText("upgrade.successTitle")}
-      subtitle={getText("upgrade.successMessage")}
-      buttons={<AppButton label={getText("common.continue")} onPress={resumeTask} />}
-    >
-      <Benefits />
-    </SheetFrame>
+    <>
+      <View role="radiogroup" style={styles.products}>
+        {query.data.map((product) => (
+          <ProductOption
+            key={product.id}
+            product={product}
+            isSelected={product === selectedProduct}
+            onPress={() => onSelect(product.period)}
+          />
+        ))}
+      </View>
+      <AppText variant="small" color="mutedText">
+        {describeTerms(selectedProduct)}
+      </AppText>
+    </>
   );
 }
 
-function UpgradeOffer({ reason }) {
+/** Tracks one purchase or restore request. `notice` says why it did not grant the plan. */
+function useStoreRequest() {
   const feedback = useFeedback();
-  const { isUnverified, purchaseProduct, restorePurchases } = usePlan();
-  const productsQuery = useProducts();
-  const [period, setPeriod] = useState("annual");
   const [notice, setNotice] = useState(null);
-  const products = productsQuery.data ?? [];
-  const product = products.find((option) => option.period === period) ?? products[0];
+  const [isPending, setIsPending] = useState(false);
 
   function showNotice(text, tone) {
     setNotice({ text, tone });
     feedback.signalRefusal(text);
   }
 
-  async function askStore(request) {
+  async function sendRequest(request) {
     setNotice(null);
+    setIsPending(true);
     try {
       const { isPro } = await request();
       if (isPro) feedback.signalSuccess(getText("upgrade.successTitle"));
       else showNotice(getText("upgrade.nothingToRestore"), "neutral");
     } catch (error) {
       showNotice(getErrorText(error), ERROR_TONES[error.code] ?? "danger");
+    } finally {
+      setIsPending(false);
     }
   }
 
+  return { notice, isPending, sendRequest };
+}
+
+/**
+ * `reason` is the limit that was met, or "archive". `onUpgraded` resumes what the user was doing.
+ * Both branches return SheetFrame itself, so that a purchase does not remount and reopen the sheet.
+ */
+export function UpgradeSheet({ reason, onUpgraded }) {
+  const { closeSheet } = useSheet();
+  const { isPro, isUnverified, purchaseProduct, restorePurchases } = usePlan();
+  const productsQuery = useProducts();
+  const { notice, isPending, sendRequest } = useStoreRequest();
+  const [period, setPeriod] = useState("annual");
+  const products = productsQuery.data ?? [];
+  const product = products.find((option) => option.period === period) ?? products[0];
+
+  function resumeTask() {
+    closeSheet();
+    onUpgraded?.();
+  }
+
+  if (isPro) {
+    return (
+      <SheetFrame
+        leading={<IconTile icon="check-decagram" tone="success" />}
+        title={getText("upgrade.successTitle")}
+        subtitle={getText("upgrade.successMessage")}
+        buttons={<AppButton label={getText("common.continue")} onPress={resumeTask} />}
+      >
+        <Benefits />
+      </SheetFrame>
+    );
+  }
   return (
     <SheetFrame
       leading={<IconTile icon="snowflake" />}
@@ -87,58 +137,22 @@ function UpgradeOffer({ reason }) {
           key="restore"
           variant="tonal"
           label={getText("upgrade.restore")}
-          onPress={() => askStore(restorePurchases)}
+          isDisabled={isPending}
+          onPress={() => sendRequest(restorePurchases)}
         />,
         <AppButton
           key="buy"
           label={getText("upgrade.buy")}
-          isDisabled={!product}
-          onPress={() => askStore(() => purchaseProduct(product.id))}
+          isDisabled={!product || isPending}
+          onPress={() => sendRequest(() => purchaseProduct(product.id))}
         />,
       ]}
     >
       <Benefits />
       {isUnverified && <NoticeBanner tone="warning" text={getText("plan.unverified")} />}
-      {productsQuery.isPending && <LoadingPlaceholder heights={[52, 52, 52]} />}
-      {productsQuery.isError && (
-        <NoticeBanner
-          tone="warning"
-          icon="cloud-off-outline"
-          text={getText("errors.STORE_UNREACHABLE")}
-          action={{ label: getText("common.retry"), onPress: () => productsQuery.refetch() }}
-        />
-      )}
-      <View role="radiogroup" style={styles.products}>
-        {products.map((option) => (
-          <ProductOption
-            key={option.id}
-            product={option}
-            isSelected={option === product}
-            onPress={() => setPeriod(option.period)}
-          />
-        ))}
-      </View>
-      {product && (
-        <AppText variant="small" color="mutedText">
-          {[
-            product.trialDayCount && getText("upgrade.trialTerms", product),
-            getText(`upgrade.terms.${product.period}`, product),
-          ]
-            .filter(Boolean)
-            .join(" ")}
-        </AppText>
-      )}
+      <ProductChooser query={productsQuery} selectedProduct={product} onSelect={setPeriod} />
       <NoticeBanner icon="information-outline" {...notice} />
     </SheetFrame>
-  );
-}
-
-/** `reason` is the limit that was met, or "archive". `onUpgraded` resumes what the user was doing. */
-export function UpgradeSheet({ reason, onUpgraded }) {
-  return usePlan().isPro ? (
-    <UpgradeSuccess onUpgraded={onUpgraded} />
-  ) : (
-    <UpgradeOffer reason={reason} />
   );
 }
 
