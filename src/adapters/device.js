@@ -6,6 +6,11 @@ import { Appearance, Linking } from "react-native";
 
 import { version } from "../../package.json";
 
+// Android rejects these calls while it has no activity, when there is no window to change.
+function ignoreFailure(promise) {
+  promise.catch(() => {});
+}
+
 /** Holds the splash screen from now until `hideSplashScreen`. */
 export function createDeviceAdapter() {
   let wakeLockCount = 0;
@@ -19,17 +24,15 @@ export function createDeviceAdapter() {
     /** Makes the system's own views, such as the keyboard and share sheet, follow the app's theme. */
     setSystemAppearance({ theme, backgroundColor }) {
       Appearance.setColorScheme(theme === "system" ? "unspecified" : theme);
-      setBackgroundColorAsync(backgroundColor);
+      ignoreFailure(setBackgroundColorAsync(backgroundColor));
     },
 
     /** Returns the function that releases the wake lock. */
     keepScreenAwake() {
       wakeLockCount += 1;
       const tag = `wakeLock${wakeLockCount}`;
-      activateKeepAwakeAsync(tag);
-      return () => {
-        deactivateKeepAwake(tag);
-      };
+      ignoreFailure(activateKeepAwakeAsync(tag));
+      return () => ignoreFailure(deactivateKeepAwake(tag));
     },
   };
 }
