@@ -1,19 +1,8 @@
-const { existsSync } = require("node:fs");
-const path = require("node:path");
-
 const { defineConfig } = require("@playwright/test");
 
-const PORT = 8081;
-const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const { findChromium } = require("./e2e/support/findChromium");
 
-function findChromium() {
-  const candidates = process.env.PATH.split(path.delimiter).flatMap((directory) =>
-    CHROMIUM_NAMES.map((name) => path.join(directory, name)),
-  );
-  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
-  if (!executablePath) throw new Error("Chromium is not on PATH, and CHROMIUM_PATH is not set");
-  return executablePath;
-}
+const PORT = 8081;
 
 module.exports = defineConfig({
   timeout: 180_000,

@@ -131,7 +131,13 @@ export const DEMO_FREEZERS = [
             defineSample("T4 ligase", "Reagents", "Enzyme", 9, 20),
             defineSample("Taq mix", "Reagents", "Enzyme", 10, 1.25, "mL"),
           ]),
-          defineBox("Buffers", 9, []),
+          defineBox("Buffers", 9, [
+            defineSample("DTT 1 M", "Reagents", "Stock", 6, 100),
+            defineSample("IPTG 1 M", "Reagents", "Stock", 4, 1, "mL"),
+            defineSample("Ampicillin", "Reagents", "Stock", 8, 1, "mL"),
+            defineSample("Kanamycin", "Reagents", "Stock", 5, 1, "mL"),
+            defineSample("Lysis buffer", "Reagents", "Buffer", 4, 1.5, "mL"),
+          ]),
         ],
       },
       {

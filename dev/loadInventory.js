@@ -16,10 +16,15 @@ const EMPTY_INVENTORY = Object.fromEntries(COLLECTION_NAMES.map((name) => [name,
 /** Replaces the running app's inventory with whatever `populate(context)` writes. */
 async function replaceRunningInventory(adapters, populate) {
   const { database } = useDatabaseStore.getState();
-  const context = createServiceContext({ database, adapters, isPro: () => true });
-  await replaceInventory(context, { inventory: EMPTY_INVENTORY });
-  await populate?.(context);
-  handleInventoryReplacement();
+  // One outer transaction, since the preview is slow to commit the demo lab's several hundred.
+  await database.runTransaction(async (transaction) => {
+    const runTask = (task) => task(transaction);
+    const nestedDatabase = { runQuery: runTask, runTransaction: runTask };
+    const context = createServiceContext({ database: nestedDatabase, adapters, isPro: () => true });
+    await replaceInventory(context, { inventory: EMPTY_INVENTORY });
+    await populate?.(context);
+  });
+  handleInventoryReplacement(database);
 }
 
 // Both inventories exceed the free limits, so loading one also buys the plan in the fake store.
@@ -32,10 +37,17 @@ export async function loadDemoInventory(adapters) {
   await purchaseLifetimePlan();
 }
 
-export async function loadLargeInventory(adapters) {
-  const options = { aliquotCount: LARGE_ALIQUOT_COUNT, seed: Date.now() % 2 ** 31 };
+/** `options` is the `{ aliquotCount, seed }` of `generateInventory`. */
+export async function loadGeneratedInventory(adapters, options) {
   await replaceRunningInventory(adapters, (context) => generateInventory(context, options));
   await purchaseLifetimePlan();
+}
+
+export function loadLargeInventory(adapters) {
+  return loadGeneratedInventory(adapters, {
+    aliquotCount: LARGE_ALIQUOT_COUNT,
+    seed: Date.now() % 2 ** 31,
+  });
 }
 
 export function eraseInventory(adapters) {

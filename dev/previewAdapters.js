@@ -13,7 +13,12 @@ import { createFakeHaptics } from "./fakeHaptics";
 import { createFakeNotifications } from "./fakeNotifications";
 import { createFakeToast } from "./fakeToast";
 import { createFakeWatch } from "./fakeWatch";
-import { loadDemoInventory, simulateDatabaseError } from "./loadInventory";
+import {
+  eraseInventory,
+  loadDemoInventory,
+  loadGeneratedInventory,
+  simulateDatabaseError,
+} from "./loadInventory";
 import { applyFontScale } from "./previewFontScale";
 import { installPreviewShims } from "./previewShims";
 
@@ -41,10 +46,12 @@ export function createDevAdapters() {
     toast: createFakeToast(),
     watch: createFakeWatch({ clock }),
   };
-  // The end-to-end tests drive the fakes through this, as a person does through the dev panel.
+  // The browser tests and the benchmark drive the fakes through this, as a person does through the dev panel.
   globalThis.rimebox = {
     ...adapters,
+    eraseInventory: () => eraseInventory(adapters),
     loadDemoInventory: () => loadDemoInventory(adapters),
+    loadGeneratedInventory: (options) => loadGeneratedInventory(adapters, options),
     simulateDatabaseError,
   };
   return adapters;

@@ -65,7 +65,7 @@ async function showStorage(app, capture) {
   await app.tapControl(/^Dewar A, .* free slot/, "radio");
   await capture("move-box");
   await app.tapControl("Close");
-  await app.tapControl("Select row B");
+  await app.tapControl("Select row A");
   await capture("selection");
   await app.tapControl("Move");
   await capture("position-batch");
@@ -122,7 +122,7 @@ async function showMapGestures(app, capture) {
 
 async function showCustody(app, capture) {
   await openPlasmaBox(app);
-  await app.tapCell("B3");
+  await app.tapCell("A2");
   await capture("aliquot");
   await app.tapControl("Edit aliquot");
   await capture("edit-aliquot");
