@@ -1,8 +1,14 @@
-import { existsSync, renameSync } from "node:fs";
+import { existsSync, renameSync, rmSync } from "node:fs";
 
 import Database from "better-sqlite3";
 
 const FILE_SUFFIXES = ["-wal", "-shm", "-journal", ""];
+
+function renameDatabase(oldPath, newPath) {
+  for (const suffix of FILE_SUFFIXES) {
+    if (existsSync(oldPath + suffix)) renameSync(oldPath + suffix, newPath + suffix);
+  }
+}
 
 function findUnusedDamagedPath(filePath) {
   for (let number = 1; ; number += 1) {
@@ -28,9 +34,11 @@ export function createNodeSqlite(filePath = ":memory:") {
 
     async setAsideDatabase() {
       const damagedPath = findUnusedDamagedPath(filePath);
-      for (const suffix of FILE_SUFFIXES) {
-        if (existsSync(filePath + suffix)) renameSync(filePath + suffix, damagedPath + suffix);
-      }
+      renameDatabase(filePath, damagedPath);
+      return async () => {
+        FILE_SUFFIXES.forEach((suffix) => rmSync(filePath + suffix, { force: true }));
+        renameDatabase(damagedPath, filePath);
+      };
     },
   };
 }

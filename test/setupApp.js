@@ -1,6 +1,6 @@
 import "react-native-gesture-handler/jestSetup";
 
-import { cleanup } from "@testing-library/react-native/pure";
+import { cleanupAsync } from "@testing-library/react-native/pure";
 import { setUpTests } from "react-native-reanimated";
 
 import { resetAppState } from "./app/appState";
@@ -38,8 +38,8 @@ beforeEach(() => {
 });
 
 // A warning from React or a library fails the test that caused it.
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   resetAppState();
   jest.clearAllTimers();
   const consoleCalls = consoleSpies.flatMap((spy) => spy.mock.calls);

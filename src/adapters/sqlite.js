@@ -11,10 +11,23 @@ function getDatabaseFile(fileName) {
   return new File(Paths.document, DATABASE_DIRECTORY_NAME, fileName);
 }
 
+function listDatabaseFiles(name) {
+  return FILE_SUFFIXES.map((suffix) => getDatabaseFile(name + suffix)).filter(
+    (file) => file.exists,
+  );
+}
+
+function renameDatabase(oldName, newName) {
+  for (const suffix of FILE_SUFFIXES) {
+    const file = getDatabaseFile(oldName + suffix);
+    if (file.exists) file.rename(newName + suffix);
+  }
+}
+
 function findUnusedDamagedName() {
   for (let number = 1; ; number += 1) {
     const name = `${DATABASE_NAME}.damaged-${number}`;
-    if (!FILE_SUFFIXES.some((suffix) => getDatabaseFile(name + suffix).exists)) return name;
+    if (listDatabaseFiles(name).length === 0) return name;
   }
 }
 
@@ -31,13 +44,17 @@ export function createSqliteAdapter() {
       };
     },
 
-    /** Renames the database and its WAL to an unused name. Close every connection first. */
+    /**
+     * Renames the database and its WAL to an unused name, and returns the function that reverses
+     * it. Close every connection before either.
+     */
     async setAsideDatabase() {
       const damagedName = findUnusedDamagedName();
-      for (const suffix of FILE_SUFFIXES) {
-        const file = getDatabaseFile(DATABASE_NAME + suffix);
-        if (file.exists) file.rename(damagedName + suffix);
-      }
+      renameDatabase(DATABASE_NAME, damagedName);
+      return async () => {
+        listDatabaseFiles(DATABASE_NAME).forEach((file) => file.delete());
+        renameDatabase(damagedName, DATABASE_NAME);
+      };
     },
   };
 }

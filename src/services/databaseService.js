@@ -9,8 +9,21 @@ export function openInventory(sqlite) {
   return openDatabase(sqlite);
 }
 
-/** Keeps the damaged file under a new name and opens a new database. Close the old one first. */
-export async function openEmptyInventory(sqlite) {
-  await sqlite.setAsideDatabase().catch(rethrowAsStorageError);
-  return openDatabase(sqlite);
+/**
+ * Keeps the damaged file under a new name and opens a new database; close the old one first. If
+ * that or the optional `populateDatabase(database)` fails, the damaged file returns to its name, so
+ * the next launch does not mistake an empty database for the inventory.
+ */
+export async function openEmptyInventory(sqlite, populateDatabase) {
+  const undoSetAside = await sqlite.setAsideDatabase().catch(rethrowAsStorageError);
+  let database = null;
+  try {
+    database = await openDatabase(sqlite);
+    await populateDatabase?.(database);
+    return database;
+  } catch (error) {
+    await database?.close();
+    await undoSetAside();
+    throw error;
+  }
 }

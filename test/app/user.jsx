@@ -3,8 +3,6 @@ import { AppState, Dimensions } from "react-native";
 
 import { App } from "@/App";
 
-import { resetAppState } from "./appState";
-
 // What a user does to the rendered app. Each action resolves once the app has reacted to it.
 
 export const PHONE_WINDOW = { width: 390, height: 844, fontScale: 1 };
@@ -55,12 +53,6 @@ export async function launchApp(adapters, { window } = {}) {
   render(<App adapters={adapters} />);
   await advanceTime(SETTLE_STEP_MS);
   await waitUntilSettled();
-}
-
-export function restartApp(adapters) {
-  screen.unmount();
-  resetAppState();
-  return launchApp(adapters);
 }
 
 /** `state` is "active" or "background". */

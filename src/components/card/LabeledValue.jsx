@@ -3,7 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
 
-/** A label and its value on one line. Renders nothing without a value. */
+/** A label and its value on one line, or on two if they do not fit. Renders nothing without a value. */
 export function LabeledValue({ label, value, variant = "small" }) {
   if (!value) return null;
   return (
@@ -19,6 +19,6 @@ export function LabeledValue({ label, value, variant = "small" }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", gap: SPACING.lg },
-  value: { flex: 1, textAlign: "right" },
+  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg },
+  value: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
 });

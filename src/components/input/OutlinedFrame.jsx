@@ -4,25 +4,29 @@ import { FieldMessage } from "@/components/input/FieldMessage";
 import { AppText } from "@/components/text/AppText";
 import { FIELD_OUTLINE_OFFSET, FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/AppearanceContext";
+import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 
 /** The outline and floating label of a TextField, around controls that are not one text input. */
 export function OutlinedFrame({ label, errorText, style, children }) {
   const colors = useColors();
+  // A large label on the outline would cover the value, so it stands above instead.
+  const hasLargeText = useHasLargeText();
+  const labelText = (
+    <AppText
+      aria-hidden
+      variant="label"
+      color={errorText ? "danger" : "mutedText"}
+      style={[styles.label, { backgroundColor: colors.surface }]}
+    >
+      {label}
+    </AppText>
+  );
   return (
     <View style={style}>
+      {hasLargeText && labelText}
       <View style={[styles.frame, { borderColor: errorText ? colors.danger : colors.outline }]}>
         {children}
-        <View style={styles.labelAnchor}>
-          <AppText
-            aria-hidden
-            variant="label"
-            color={errorText ? "danger" : "mutedText"}
-            maxFontSizeMultiplier={1.5}
-            style={[styles.label, { backgroundColor: colors.surface }]}
-          >
-            {label}
-          </AppText>
-        </View>
+        {!hasLargeText && <View style={styles.labelAnchor}>{labelText}</View>}
       </View>
       <FieldMessage errorText={errorText} />
     </View>

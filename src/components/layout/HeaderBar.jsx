@@ -11,7 +11,7 @@ import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 export function HeaderBar({ title, subtitle, leadingAction, actions = [] }) {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const hasLargeText = useHasLargeText();
+  const lineLimit = useHasLargeText() ? 3 : 1;
   const trailingActions = actions.filter(Boolean);
   // This balances the trailing actions to center the title, and shrinks when the title needs room.
   const spacerWidth = SIZES.touchTarget * Math.max(0, trailingActions.length - 1);
@@ -25,11 +25,11 @@ export function HeaderBar({ title, subtitle, leadingAction, actions = [] }) {
       <View style={styles.side}>{leadingAction && <IconAction {...leadingAction} />}</View>
       <View style={[styles.spacer, { width: spacerWidth }]} />
       <View style={styles.titles}>
-        <AppText role="heading" variant="title" numberOfLines={hasLargeText ? 2 : 1} isCentered>
+        <AppText role="heading" variant="title" numberOfLines={lineLimit} isCentered>
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="small" color="mutedText" numberOfLines={1} isCentered>
+          <AppText variant="small" color="mutedText" numberOfLines={lineLimit} isCentered>
             {subtitle}
           </AppText>
         )}

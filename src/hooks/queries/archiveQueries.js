@@ -45,14 +45,9 @@ export function useRestore() {
   }
 
   async function replaceDamagedInventory(inventory) {
-    const database = await openEmptyInventory(sqlite);
-    try {
-      await replaceInventory({ ...context, database }, { inventory });
-    } catch (error) {
-      await database.close();
-      throw error;
-    }
-    handleInventoryReplacement(database);
+    const populateDatabase = (database) =>
+      replaceInventory({ ...context, database }, { inventory });
+    handleInventoryReplacement(await openEmptyInventory(sqlite, populateDatabase));
   }
 
   return {

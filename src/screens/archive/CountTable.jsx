@@ -4,12 +4,14 @@ import { RowGroup } from "@/components/card/RowGroup";
 import { AppText } from "@/components/text/AppText";
 import { COLLECTION_NAMES } from "@/constants/archive";
 import { SPACING } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 import { getText } from "@/utils/locale";
 
 function TableRow({ heading, values, label, ...textProps }) {
+  const hasLargeText = useHasLargeText();
   return (
     <View accessible aria-label={label} style={styles.row}>
-      <AppText style={styles.heading}>{heading}</AppText>
+      <AppText style={hasLargeText ? styles.stackedHeading : styles.heading}>{heading}</AppText>
       {values.map((value, index) => (
         <AppText key={index} variant="bodyStrong" style={styles.value} {...textProps}>
           {value}
@@ -40,11 +42,13 @@ export function CountTable({ columns }) {
 const styles = StyleSheet.create({
   row: {
     flexDirection: "row",
+    flexWrap: "wrap",
     alignItems: "center",
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
   },
+  stackedHeading: { width: "100%" },
   heading: { flex: 1.5 },
   value: { flex: 1, textAlign: "right" },
 });

@@ -9,7 +9,11 @@ import {
   submitExport,
   unlockArchive,
 } from "../../../test/app/archiveFlows";
-import { DAMAGE_MESSAGE, installStorageFaults } from "../../../test/app/storageFaults";
+import {
+  DAMAGE_MESSAGE,
+  FULL_DISK_MESSAGE,
+  installStorageFaults,
+} from "../../../test/app/storageFaults";
 import { createTestDevice } from "../../../test/app/testDevice";
 import { getControl, launchApp, pressControl, pressTab } from "../../../test/app/user";
 import { createTestAliquot } from "../../../test/factories";
@@ -27,8 +31,9 @@ async function launchWithDamagedFile() {
   const { adapters } = await createTestDevice({ isPro: true });
   writeFileSync(getDatabasePath(), DAMAGED_CONTENT);
   adapters.sqlite = createNodeSqlite(getDatabasePath());
+  const faults = installStorageFaults(adapters);
   await launchApp(adapters);
-  return adapters;
+  return { adapters, faults };
 }
 
 async function launchWithStorageFaults() {
@@ -51,7 +56,7 @@ test("asks for an update, and offers no way to replace a newer database", async 
 
 describe("a file that is damaged at launch", () => {
   test("is unchanged after a failed retry and a cancelled empty start", async () => {
-    const adapters = await launchWithDamagedFile();
+    const { adapters } = await launchWithDamagedFile();
 
     for (const name of ["Try again", "Start empty", "Cancel"]) await pressControl(name);
 
@@ -70,7 +75,7 @@ describe("a file that is damaged at launch", () => {
   });
 
   test("is kept aside when the user restores an archive", async () => {
-    const adapters = await launchWithDamagedFile();
+    const { adapters } = await launchWithDamagedFile();
 
     await pressControl("Restore an archive");
     await unlockArchive(adapters);
@@ -78,6 +83,18 @@ describe("a file that is damaged at launch", () => {
 
     expect(getControl(/^ULT-1, /)).toBeOnTheScreen();
     expect(readFileSync(getDatabasePath("rimebox.db.damaged-1"), "utf8")).toBe(DAMAGED_CONTENT);
+  });
+
+  test("stays in place when restoring an archive fails", async () => {
+    const { adapters, faults } = await launchWithDamagedFile();
+    await pressControl("Restore an archive");
+    await unlockArchive(adapters);
+    faults.failStatements(/INSERT INTO aliquots/, FULL_DISK_MESSAGE);
+
+    await confirmReplacement();
+
+    expect(screen.getByText(/^This device is full/)).toBeOnTheScreen();
+    expect(readFileSync(getDatabasePath(), "utf8")).toBe(DAMAGED_CONTENT);
   });
 });
 
