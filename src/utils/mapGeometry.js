@@ -5,6 +5,8 @@ const MAX_UNZOOMED_DIMENSION = 10;
 const MAX_PITCH = 64;
 const COMFORTABLE_PITCH = 36;
 const MAX_SCALE = 1.3;
+// A flat box, such as 2 × 24, would otherwise be zoomed in a viewport lower than one cell.
+const MIN_ZOOMED_ROW_COUNT = 3;
 
 /** Fits `box` into `maxWidth` by `maxHeight`. A box whose cells get too small can zoom. */
 export function buildMapGeometry({ rows, cols }, maxWidth, maxHeight) {
@@ -21,7 +23,7 @@ export function buildMapGeometry({ rows, cols }, maxWidth, maxHeight) {
     minScale: fittedPitch / pitch,
     maxScale,
     width: Math.min(maxWidth, cols * pitch * maxScale),
-    height: rows * fittedPitch,
+    height: Math.max(rows * fittedPitch, Math.min(rows, MIN_ZOOMED_ROW_COUNT) * pitch * maxScale),
   };
 }
 
