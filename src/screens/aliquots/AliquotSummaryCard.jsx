@@ -42,7 +42,6 @@ function describeStatus(aliquot, status, now) {
 function LocationRow({ aliquot }) {
   const { openScreen } = useScreenNavigation();
   const box = useBox(aliquot.boxId).data;
-  const pointedCell = { row: aliquot.row, col: aliquot.col };
   return (
     <View style={styles.location}>
       <BoxRow
@@ -53,7 +52,7 @@ function LocationRow({ aliquot }) {
         subtitle={formatSlotPath(aliquot)}
         label={getText("aliquot.showOnMap", { path: formatCellPath(aliquot) })}
         hasChevron
-        onPress={() => openScreen("Box", { boxId: aliquot.boxId, pointedCell })}
+        onPress={() => openScreen("Box", { boxId: aliquot.boxId, pointedAliquotId: aliquot.id })}
       />
     </View>
   );

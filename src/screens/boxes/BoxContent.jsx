@@ -7,13 +7,12 @@ import { BoxMap } from "@/components/boxMap/BoxMap";
 import { CellList } from "@/components/boxMap/CellList";
 import { FLOATING_ACTIONS_CLEARANCE } from "@/components/button/FloatingActions";
 import { SectionedList } from "@/components/card/SectionedList";
-import { ChipGroup } from "@/components/chip/ChipGroup";
-import { ChoiceChip } from "@/components/chip/ChoiceChip";
 import { FillSummary } from "@/components/storage/FillSummary";
 import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
 import { useMoveActions } from "@/hooks/actions/useMoveActions";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
+import { ColumnChips, SelectionChips } from "@/screens/boxes/SelectionChips";
 import { formatVolume, joinDetails } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 
@@ -29,25 +28,6 @@ function groupBySample(aliquots) {
     ...sample,
     storedCount: sample.aliquots.length,
   }));
-}
-
-/** The legend while selecting: one chip selects all of a sample's aliquots in the box. */
-function SampleChips({ samples, selected, onToggle }) {
-  return (
-    <View style={styles.chips}>
-      <ChipGroup isScrollable>
-        {samples.map(({ id, name, aliquots }) => (
-          <ChoiceChip
-            key={id}
-            role="checkbox"
-            label={name}
-            isSelected={aliquots.every((aliquot) => selected.includes(aliquot))}
-            onPress={() => onToggle(aliquots)}
-          />
-        ))}
-      </ChipGroup>
-    </View>
-  );
 }
 
 function BoxFootnote({ box }) {
@@ -76,10 +56,7 @@ export function BoxContent({ box, isList, pointedCell, selected, selection }) {
     if (aliquots.length > 0) selection.toggleAliquots(aliquots);
   }
 
-  function handleDrop(aliquot, cell) {
-    navigation.setParams({ pointedCell: undefined });
-    return dropAliquot(aliquot, box, cell);
-  }
+  const handleDrop = (aliquot, cell) => dropAliquot(aliquot, box, cell);
 
   const cellProps = {
     box,
@@ -94,16 +71,26 @@ export function BoxContent({ box, isList, pointedCell, selected, selection }) {
       <FillSummary headline={getText("box.occupancy", box)} counts={box} />
     </View>
   );
-  if (isList) return <CellList {...cellProps} header={summary} contentStyle={styles.content} />;
-
   const samples = groupBySample(box.aliquots);
+  const chipProps = { selected, onToggle: selection.toggleAliquots };
+  const sampleChips = selection.isSelecting && <SelectionChips groups={samples} {...chipProps} />;
+
+  if (isList) {
+    const listHeader = (
+      <>
+        {summary}
+        {sampleChips}
+        {selection.isSelecting && <ColumnChips box={box} {...chipProps} />}
+      </>
+    );
+    return <CellList {...cellProps} header={listHeader} contentStyle={styles.content} />;
+  }
+
   const header = (
     <>
       {summary}
       <BoxMap {...cellProps} onDrop={selection.isSelecting ? undefined : handleDrop} />
-      {selection.isSelecting && (
-        <SampleChips samples={samples} selected={selected} onToggle={selection.toggleAliquots} />
-      )}
+      {sampleChips}
     </>
   );
 
@@ -142,6 +129,5 @@ export function BoxContent({ box, isList, pointedCell, selected, selection }) {
 const styles = StyleSheet.create({
   content: { paddingBottom: FLOATING_ACTIONS_CLEARANCE },
   summary: { paddingVertical: SPACING.md, paddingLeft: SPACING.xs },
-  chips: { paddingTop: SPACING.md },
   footnote: { padding: SPACING.lg },
 });

@@ -82,9 +82,9 @@ function BoxHeader({ navigation, box, isList, canShowMap, onSelect }) {
   );
 }
 
-/** Takes `boxId`, and optionally the `pointedCell` that the user is looking for. */
+/** Takes `boxId`, and optionally the `pointedAliquotId` that the user is looking for. */
 export function BoxScreen({ navigation, route }) {
-  const { boxId, pointedCell } = route.params;
+  const { boxId, pointedAliquotId } = route.params;
   const query = useBox(boxId);
   const box = query.data;
   const selection = useAliquotSelection();
@@ -113,7 +113,7 @@ export function BoxScreen({ navigation, route }) {
           <BoxContent
             box={box}
             isList={isList}
-            pointedCell={pointedCell}
+            pointedCell={box.aliquots.find(({ id }) => id === pointedAliquotId)}
             selected={selected}
             selection={selection}
           />
