@@ -26,3 +26,10 @@ export function planPlacement(box, { count, startCell, movingAliquots = [], canS
   if (!startCell && emptyCells.length >= count) return emptyCells.slice(0, count);
   return listEmptyCells(box, listOtherAliquots(box, movingAliquots), startCell).slice(0, count);
 }
+
+/** True if each of `aliquots` is already in the cell of `box` that `cells` gives it. */
+export function isCurrentPlacement(aliquots, box, cells) {
+  return aliquots.every(
+    (aliquot, index) => aliquot.boxId === box.id && isSameCell(aliquot, cells[index]),
+  );
+}

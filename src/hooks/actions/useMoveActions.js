@@ -9,14 +9,20 @@ function buildMove(aliquot, { boxId, row, col }) {
   return { aliquotId: aliquot.id, boxId, row, col };
 }
 
+/** Names the cell of `aliquot`, with its box if `other` is in another one. */
+function describeSwapCell(aliquot, other) {
+  const cellLabel = formatCellLabel(aliquot);
+  return aliquot.boxId === other.boxId ? cellLabel : `${aliquot.boxName} / ${cellLabel}`;
+}
+
 function confirmSwap(aliquot, occupant) {
   return showDialog({
     title: getText("move.swapTitle"),
     message: getText("move.swapMessage", {
       firstName: formatAliquotTitle(aliquot),
-      firstCell: formatCellLabel(occupant),
+      firstCell: describeSwapCell(occupant, aliquot),
       secondName: formatAliquotTitle(occupant),
-      secondCell: formatCellLabel(aliquot),
+      secondCell: describeSwapCell(aliquot, occupant),
     }),
     confirmLabel: getText("move.swap"),
   });
@@ -48,7 +54,10 @@ export function useMoveActions() {
     const occupant = box.aliquots.find((other) => isSameCell(other, cells[0]));
     if (aliquots.length === 1 && occupant?.status === "in" && occupant.id !== aliquot.id) {
       if (!(await confirmSwap(aliquot, occupant))) return false;
-      const cellLabels = { first: formatCellLabel(aliquot), second: formatCellLabel(occupant) };
+      const cellLabels = {
+        first: describeSwapCell(aliquot, occupant),
+        second: describeSwapCell(occupant, aliquot),
+      };
       await commitMove(
         [aliquot, occupant],
         [occupant, aliquot],
@@ -73,7 +82,7 @@ export function useMoveActions() {
         title: getText("move.title"),
         confirmKey: "move.confirm",
         aliquots,
-        canSwap: aliquots.length === 1,
+        isMove: true,
         initialBoxId: boxId,
         async onConfirm(box, cells) {
           const isMoved = await moveToCells(aliquots, box, cells);

@@ -25,7 +25,7 @@ import {
 } from "@/utils/displayText";
 import { getErrorText, getText } from "@/utils/locale";
 import { countFreeCells } from "@/utils/occupancy";
-import { findStartCellError, planPlacement } from "@/utils/placement";
+import { findStartCellError, isCurrentPlacement, planPlacement } from "@/utils/placement";
 
 function PlacementPreview({ box, aliquots, cells, cellField, onPressCell, onChangeBox }) {
   const header = (
@@ -77,14 +77,15 @@ function PlacementPreview({ box, aliquots, cells, cellField, onPressCell, onChan
 /**
  * The position picker of intake, move and return. It places `aliquots`, or `count` new ones, and
  * calls `onConfirm(box, cells)`, which may resolve to false to keep the sheet open. It opens on the
- * map of `initialBoxId`, or without one on the list of boxes.
+ * map of `initialBoxId`, or without one on the list of boxes. With `isMove`, the cells that
+ * `aliquots` already have are no destination, and a single aliquot may swap with another.
  */
 export function PositionSheet({
   title,
   confirmKey = "position.confirm",
   aliquots = [],
   count = aliquots.length,
-  canSwap = false,
+  isMove = false,
   initialBoxId = null,
   onConfirm,
 }) {
@@ -93,7 +94,7 @@ export function PositionSheet({
   const { errorText, showRefusal, clearError, runAndClose } = useSheetAction();
   const query = useBox(boxId);
   const box = query.data;
-  const options = { movingAliquots: aliquots, canSwap };
+  const options = { movingAliquots: aliquots, canSwap: isMove && count === 1 };
 
   function describeCellError(cell) {
     if (!cell) return getText("position.notACell");
@@ -106,23 +107,23 @@ export function PositionSheet({
   const cells = box && !cellErrorText ? planPlacement(box, { count, startCell, ...options }) : [];
   const lacksRoom = Boolean(box) && !cellErrorText && cells.length < count;
 
+  function changeCellText(text) {
+    setCellText(text);
+    clearError();
+  }
+
   function selectBox(id) {
     setBoxId(id);
-    setCellText("");
-    clearError();
+    changeCellText("");
   }
 
   function pressCell(cell) {
     const refusalText = describeCellError(cell);
-    if (refusalText) {
-      showRefusal(refusalText);
-      return;
-    }
-    setCellText(formatCellLabel(cell));
-    clearError();
+    if (refusalText) showRefusal(refusalText);
+    else changeCellText(formatCellLabel(cell));
   }
 
-  const isPlaced = cells.length === count;
+  const isPlaced = cells.length === count && !(isMove && isCurrentPlacement(aliquots, box, cells));
   const confirmButton = (
     <AppButton
       label={
@@ -139,7 +140,7 @@ export function PositionSheet({
       label={getText(count > 1 ? "position.firstCell" : "position.cell")}
       placeholder={cells[0] && formatCellLabel(cells[0])}
       value={cellText}
-      onChangeText={setCellText}
+      onChangeText={changeCellText}
       errorText={cellErrorText ?? undefined}
       isCode
       dense

@@ -22,19 +22,25 @@ function getInitialState({ boxId, row, col, volume, status, beforeConsumption })
 export function ReturnSheet({ aliquot, initialPosition }) {
   const { commitReturn } = useAliquotActions();
   const initialState = getInitialState(aliquot);
-  const [position, setPosition] = useState(initialPosition ?? initialState.position);
+  const [chosenPosition, setChosenPosition] = useState(null);
+  const position = chosenPosition ?? initialPosition ?? initialState.position;
   const box = useBox(position?.boxId).data;
   const form = useValidatedForm(volumeFormSchema, {
     volume: formatVolumeInput(initialState.volume),
   });
   const title = getText(aliquot.status === "consumed" ? "return.putBack" : "return.title");
 
+  function choosePosition(chosenBox, [{ row, col }]) {
+    setChosenPosition({ boxId: chosenBox.id, row, col });
+    form.clearErrors("root");
+  }
+
   const openPicker = () =>
     openSheet("position", {
       title: getText("return.position"),
       aliquots: [aliquot],
       initialBoxId: position?.boxId,
-      onConfirm: (chosenBox, [{ row, col }]) => setPosition({ boxId: chosenBox.id, row, col }),
+      onConfirm: choosePosition,
     });
 
   return (
@@ -42,6 +48,7 @@ export function ReturnSheet({ aliquot, initialPosition }) {
       title={title}
       aliquot={aliquot}
       form={form}
+      isDirty={form.isDirty || chosenPosition !== null}
       saveValues={({ volume }) => commitReturn([{ aliquotId: aliquot.id, position, volume }])}
       submitIcon="tray-arrow-down"
       submitLabel={
