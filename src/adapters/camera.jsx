@@ -23,19 +23,28 @@ const SCANNER_SETTINGS = {
 // about 2x, which lets a small code be read from beyond the lens's minimum focus distance.
 const ZOOM_FRACTION = Platform.OS === "ios" ? 0.15 : 0.25;
 
-/** Android's `data` is a display value, and its `raw` is the string "null" when there is none. */
+/** Android's `data` is a display value, and it reports an absent value as the string "null". */
 function getCodeText({ data, raw }) {
-  return raw && raw !== "null" ? raw : data;
+  return [raw, data].find((text) => text && text !== "null");
 }
 
+/**
+ * `bounds` is in this view's points on both platforms. iOS decodes Code 39 and Codabar with ZXing,
+ * which reports none, and gives a zero size for a code without corner points.
+ */
 function DeviceCameraView({ isTorchOn, isZoomed, onCode, onUnavailable, style }) {
+  function handleResult(result) {
+    const text = getCodeText(result);
+    if (text) onCode({ text, bounds: result.bounds });
+  }
+
   return (
     <CameraView
       facing="back"
       enableTorch={isTorchOn}
       zoom={isZoomed ? ZOOM_FRACTION : 0}
       barcodeScannerSettings={SCANNER_SETTINGS}
-      onBarcodeScanned={(result) => onCode({ text: getCodeText(result), bounds: result.bounds })}
+      onBarcodeScanned={handleResult}
       onMountError={onUnavailable}
       style={style}
     />

@@ -38,6 +38,10 @@ export function createRepeatFilter() {
     extendSighting(key, time) {
       if (isInView(key, time)) lastSeenTimes.set(key, time);
     },
+    clearSightings() {
+      lastSeenTimes.clear();
+      pausedKeys = [];
+    },
     pauseTimeouts(time) {
       pausedKeys = [...lastSeenTimes.keys()].filter((key) => isInView(key, time));
     },

@@ -8,9 +8,13 @@ import { useAdapters } from "@/contexts/AdaptersContext";
 import { getText } from "@/utils/locale";
 
 /** Why there is no camera image. `state` is "undetermined", "denied" or "unavailable". */
-export function CameraNotice({ state, hasIcon, onRequestPermission }) {
+export function CameraNotice({ state, hasIcon, onRequestPermission, onRetry }) {
   const { device } = useAdapters();
-  const action = { undetermined: onRequestPermission, denied: device.openSettings }[state];
+  const action = {
+    undetermined: { label: getText("camera.undetermined.action"), onPress: onRequestPermission },
+    denied: { label: getText("camera.denied.action"), onPress: device.openSettings },
+    unavailable: { label: getText("common.retry"), onPress: onRetry },
+  }[state];
   return (
     <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {hasIcon && (
@@ -25,7 +29,7 @@ export function CameraNotice({ state, hasIcon, onRequestPermission }) {
       <AppText variant="small" color="mutedText" isCentered style={styles.message}>
         {getText(`camera.${state}.message`)}
       </AppText>
-      {action && <AppButton isCompact label={getText(`camera.${state}.action`)} onPress={action} />}
+      <AppButton isCompact {...action} />
     </ScrollView>
   );
 }

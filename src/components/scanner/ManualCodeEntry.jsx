@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { IconAction } from "@/components/button/IconAction";
@@ -8,15 +8,23 @@ import { useColors } from "@/contexts/AppearanceContext";
 import { getText } from "@/utils/locale";
 
 /**
- * Submits on Enter and keeps the focus. The input is uncontrolled, because a keyboard-style scanner
- * types faster than a controlled input renders.
+ * Submits on Enter and keeps the focus, which it takes back when it becomes `isActive` again after a
+ * sheet or another screen. The input is uncontrolled, because a keyboard-style scanner types faster
+ * than a controlled input renders.
  */
-export function ManualCodeEntry({ autoFocus, onSubmit }) {
+export function ManualCodeEntry({ isActive, autoFocus, onSubmit }) {
   const colors = useColors();
   const inputRef = useRef(null);
   const textRef = useRef("");
+  const shouldRefocusRef = useRef(false);
+
+  useEffect(() => {
+    if (isActive && shouldRefocusRef.current) inputRef.current.focus();
+    if (!isActive) inputRef.current.blur();
+  }, [isActive]);
 
   function submitText() {
+    shouldRefocusRef.current = true;
     onSubmit(textRef.current);
     textRef.current = "";
     inputRef.current.clear();

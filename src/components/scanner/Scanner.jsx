@@ -19,10 +19,11 @@ const COMPACT_HEIGHT = 340;
 
 /**
  * The one scanner. `onScan(text)` resolves to `{ isAccepted, text }`, which is shown, felt and
- * announced. The camera is mounted only while `isActive` and in the foreground, since a device runs
- * one camera view at a time. `children` are controls for its top edge.
+ * announced, or to null for a code that it ignores. The camera is mounted only while `isActive` and
+ * in the foreground, since a device runs one camera view at a time. `mode` names what `onScan`
+ * does, if that can change. `children` are controls for the top edge.
  */
-export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
+export function Scanner({ isActive, mode, onScan, topInset = 0, style, children }) {
   const { CameraView } = useAdapters().camera;
   const appearance = useAppearance();
   const { permission, requestPermission } = usePermission("camera");
@@ -30,11 +31,18 @@ export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
   const [isUnavailable, setIsUnavailable] = useState(false);
   const [viewSize, setViewSize] = useState(null);
 
+  const isInUse = useIsInForeground() && isActive;
+  // A failure is often temporary, such as another app holding the camera, so each use tries again.
+  if (isUnavailable && !isInUse) setIsUnavailable(false);
+
   const cameraState = isUnavailable ? "unavailable" : permission;
   const hasCamera = cameraState === "granted";
   const hasNotice = cameraState !== undefined && !hasCamera;
-  const isRunning = useIsInForeground() && isActive && hasCamera;
-  const { lastResult, enqueueCode, handleCameraCode } = useScanQueue(onScan, isRunning);
+  const isRunning = isInUse && hasCamera;
+  const { lastResult, enqueueCode, handleCameraCode } = useScanQueue(onScan, {
+    isActive: isRunning,
+    mode,
+  });
   // Scanning needs no touches, so the idle timer would lock the phone in mid-batch.
   useKeepAwake(isRunning);
   const isCompact = viewSize !== null && viewSize.height < COMPACT_HEIGHT;
@@ -66,7 +74,11 @@ export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
           {children}
           <View style={[styles.messages, hasCamera && isCompact && styles.besideControls]}>
             {(hasNotice || switches.isTyping) && (
-              <ManualCodeEntry autoFocus={switches.isTyping} onSubmit={enqueueCode} />
+              <ManualCodeEntry
+                isActive={isActive}
+                autoFocus={switches.isTyping}
+                onSubmit={enqueueCode}
+              />
             )}
             <NoticeBanner
               text={lastResult?.text}
@@ -82,6 +94,7 @@ export function Scanner({ isActive, onScan, topInset = 0, style, children }) {
               state={cameraState}
               hasIcon={!isCompact}
               onRequestPermission={requestPermission}
+              onRetry={() => setIsUnavailable(false)}
             />
           )}
         </View>

@@ -8,8 +8,11 @@ import { createRepeatFilter, isUnderReticle } from "@/utils/scanFilter";
 
 const RESULT_DISPLAY_MS = 4000;
 
-/** Passes each code to `onScan` once and in order, even one that arrives during a save. */
-export function useScanQueue(onScan, isActive) {
+/**
+ * Passes each code to `onScan` once and in order, even one that arrives during a save. A code that
+ * is still in view when `mode` changes is passed again.
+ */
+export function useScanQueue(onScan, { isActive, mode }) {
   const { clock } = useAdapters();
   const feedback = useFeedback();
   const [repeatFilter] = useState(createRepeatFilter);
@@ -26,6 +29,8 @@ export function useScanQueue(onScan, isActive) {
     return () => repeatFilter.pauseTimeouts(clock.getNow().getTime());
   }, [isActive, repeatFilter, clock]);
 
+  useEffect(() => repeatFilter.clearSightings(), [mode, repeatFilter]);
+
   useEffect(() => {
     if (!lastResult) return undefined;
     const timeoutId = setTimeout(() => setLastResult(null), RESULT_DISPLAY_MS);
@@ -36,6 +41,7 @@ export function useScanQueue(onScan, isActive) {
     const result = await onScanRef
       .current(text)
       .catch((error) => ({ isAccepted: false, text: getErrorText(error) }));
+    if (!result) return;
     setLastResult(result);
     if (result.isAccepted) feedback.signalSuccess(result.text);
     else feedback.signalRefusal(result.text);

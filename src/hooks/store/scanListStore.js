@@ -14,11 +14,12 @@ function updateList(mode, getEntries) {
   useScanListStore.setState((state) => ({ [mode]: getEntries(state[mode]) }));
 }
 
-/** Puts `entry` first. A code that is listed already keeps its edited volume. */
+/** Puts `entry` first, once for its code and its aliquot. A listed aliquot keeps its edited volume. */
 export function addScanEntry(mode, entry) {
+  const isSameAliquot = ({ aliquotId }) => Boolean(aliquotId) && aliquotId === entry.aliquotId;
   updateList(mode, (entries) => [
-    { ...entries.find(({ key }) => key === entry.key), ...entry },
-    ...entries.filter(({ key }) => key !== entry.key),
+    { ...entries.find(isSameAliquot), ...entry },
+    ...entries.filter((other) => other.key !== entry.key && !isSameAliquot(other)),
   ]);
 }
 

@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { StyleSheet } from "react-native";
 
 import { Scanner } from "@/components/scanner/Scanner";
@@ -9,8 +10,12 @@ import { getText } from "@/utils/locale";
 /** Reads one code for a barcode field. */
 export function BarcodeScanSheet({ onScan }) {
   const { closeSheet, isTopmost } = useSheet();
+  const hasScannedRef = useRef(false);
 
   async function handleScan(text) {
+    // One camera frame can hold several codes.
+    if (hasScannedRef.current) return null;
+    hasScannedRef.current = true;
     const barcode = normalizeBarcode(text);
     onScan(barcode);
     closeSheet();

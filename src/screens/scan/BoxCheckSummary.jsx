@@ -1,4 +1,3 @@
-import { useNavigation } from "@react-navigation/native";
 import { StyleSheet, View } from "react-native";
 
 import { AliquotRow } from "@/components/aliquot/AliquotRow";
@@ -12,62 +11,25 @@ import { ModalHeader } from "@/components/layout/ModalHeader";
 import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { READABLE_WIDTH_STYLE } from "@/components/layout/ScrollBody";
 import { SIZES, SPACING } from "@/constants/theme";
-import { useMoveActions } from "@/hooks/actions/useMoveActions";
-import { openSheet } from "@/hooks/store/overlayStore";
-import { listEmptyCells } from "@/utils/cell";
+import { BoxCheckCorrection } from "@/screens/scan/BoxCheckCorrection";
 import { formatAliquotTitle, joinDetails } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 
-function useCorrections(box) {
-  const navigation = useNavigation();
-  const { openMoveSheet } = useMoveActions();
-
-  function openReturnSheet({ aliquot }) {
-    const [emptyCell] = listEmptyCells(box, box.aliquots);
-    const needsCell = aliquot.boxId !== box.id && emptyCell;
-    const initialPosition = needsCell ? { boxId: box.id, ...emptyCell } : undefined;
-    openSheet("return", { aliquot, initialPosition });
-  }
-
-  return {
-    elsewhere: {
-      label: getText("checkBox.moveHere"),
-      applyTo: ({ aliquot }) => openMoveSheet([aliquot], { boxId: box.id }),
-    },
-    out: { label: getText("return.title"), applyTo: openReturnSheet },
-    consumed: { label: getText("return.putBack"), applyTo: openReturnSheet },
-    unknown: {
-      label: getText("checkBox.create"),
-      applyTo: ({ barcode }) => navigation.navigate("Intake", { boxId: box.id, barcode }),
-    },
-  };
-}
-
 /** Lists the rows of `buildBoxCheckRows`, each with the action that corrects it. */
 export function BoxCheckSummary({ box, rows, progress, onResume, onDone }) {
-  const corrections = useCorrections(box);
   const countRows = (category) => rows.filter((row) => row.category === category).length;
   const problemCount = rows.length - countRows("found");
 
   function renderRow(row) {
-    const correction = corrections[row.category];
     const name = row.barcode ?? formatAliquotTitle(row.aliquot);
-    const action = correction && (
-      <AppButton
-        variant="tonal"
-        isCompact
-        label={correction.label}
-        accessibilityLabel={`${correction.label}: ${name}`}
-        onPress={() => correction.applyTo(row)}
-      />
+    const action = !["found", "missing"].includes(row.category) && (
+      <BoxCheckCorrection box={box} row={row} name={name} />
     );
     if (!row.aliquot) {
       const icon = <IconTile icon="barcode" tone="neutral" size={SIZES.touchTarget} />;
       return <ListRow leading={icon} title={name} action={action} />;
     }
-    const subtitle = correction
-      ? undefined
-      : (row.aliquot.barcode ?? getText("checkBox.noBarcode"));
+    const subtitle = action ? undefined : (row.aliquot.barcode ?? getText("checkBox.noBarcode"));
     return <AliquotRow aliquot={row.aliquot} subtitle={subtitle} chip={null} action={action} />;
   }
 

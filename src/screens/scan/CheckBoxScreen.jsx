@@ -26,6 +26,9 @@ function BoxCheck({ box }) {
   const presentAliquots = useAliquotsByIds(presentIds).data ?? [];
   const rows = buildBoxCheckRows(box, { presentAliquots, unknownBarcodes });
   const foundAliquots = rows.filter((row) => row.category === "found").map((row) => row.aliquot);
+  const presentOutAliquots = presentAliquots.filter(
+    (aliquot) => aliquot.status === "out" && aliquot.boxId === box.id,
+  );
   const expectedCount = box.occupiedCount - box.outCount;
   const progress = getText("checkBox.progress", {
     foundCount: foundAliquots.length,
@@ -86,7 +89,11 @@ function BoxCheck({ box }) {
         {progress}
         <AppText color="mutedText">{` · ${getText("checkBox.tapHint")}`}</AppText>
       </AppText>
-      <BoxMap box={box} verified={foundAliquots} onPressCell={toggleCell} />
+      <BoxMap
+        box={box}
+        verified={[...foundAliquots, ...presentOutAliquots]}
+        onPressCell={toggleCell}
+      />
     </BoxScannerLayout>
   );
 }

@@ -12,6 +12,7 @@ import { BoxScannerLayout } from "@/components/scanner/BoxScannerLayout";
 import { FullBoxBanner } from "@/components/storage/FullBoxBanner";
 import { AppText } from "@/components/text/AppText";
 import { useFeedback } from "@/hooks/actions/useFeedback";
+import { useDiscardGuard } from "@/hooks/form/discardGuard";
 import { useIntakePosition } from "@/hooks/form/useIntakePosition";
 import { useValidatedForm } from "@/hooks/form/useValidatedForm";
 import { useCreateAliquotInNextCell, useDeleteAliquots } from "@/hooks/queries/aliquotQueries";
@@ -23,6 +24,7 @@ import { fillFormSchema } from "@/validation/formSchemas";
 
 function FillSetup({ position, onStart }) {
   const form = useValidatedForm(fillFormSchema, { sampleId: null, volume: "", volumeUnit: "µL" });
+  useDiscardGuard(form.isDirty);
   return (
     <FormScreenFrame
       title={getText("fillBox.title")}
@@ -49,13 +51,15 @@ function FillScanner({ navigation, position, fields }) {
   const createAliquot = useCreateAliquotInNextCell();
   const deleteAliquots = useDeleteAliquots();
   const sample = useSample(fields.sampleId).data;
-  const [savedAliquots, setSavedAliquots] = useState([]);
-  const lastAliquot = savedAliquots[savedAliquots.length - 1];
+  const [savedCount, setSavedCount] = useState(0);
+  // Only the last scan can be undone, so a double tap never deletes two aliquots.
+  const [lastAliquot, setLastAliquot] = useState(null);
   const { box, boxId, startCell, cells } = position;
 
   async function saveScan(barcode) {
     const aliquot = await createAliquot({ ...fields, boxId, startCell, barcode });
-    setSavedAliquots((aliquots) => [...aliquots, aliquot]);
+    setSavedCount((count) => count + 1);
+    setLastAliquot(aliquot);
     return {
       isAccepted: true,
       text: joinDetails(formatCellLabel(aliquot), formatAliquotTitle(aliquot)),
@@ -64,7 +68,8 @@ function FillScanner({ navigation, position, fields }) {
 
   function undoLastScan() {
     return deleteAliquots({ aliquotIds: [lastAliquot.id] }).then(() => {
-      setSavedAliquots((aliquots) => aliquots.filter((aliquot) => aliquot !== lastAliquot));
+      setSavedCount((count) => count - 1);
+      setLastAliquot((aliquot) => (aliquot === lastAliquot ? null : aliquot));
       feedback.signalSuccess(
         getText("fillBox.undone", { cellLabel: formatCellLabel(lastAliquot) }),
       );
@@ -77,7 +82,7 @@ function FillScanner({ navigation, position, fields }) {
   return (
     <BoxScannerLayout
       title={getText("fillBox.title")}
-      subtitle={joinDetails(box?.name, getText("intake.added", { count: savedAliquots.length }))}
+      subtitle={joinDetails(box?.name, getText("intake.added", { count: savedCount }))}
       onScan={saveScan}
       buttons={[
         <AppButton

@@ -7,6 +7,7 @@ import { IconTile } from "@/components/card/IconTile";
 import { ListRow } from "@/components/card/ListRow";
 import { SectionedList } from "@/components/card/SectionedList";
 import { StatusChip } from "@/components/chip/StatusChip";
+import { QueryView } from "@/components/feedback/QueryView";
 import { AppText } from "@/components/text/AppText";
 import { SIZES, SPACING } from "@/constants/theme";
 import { useAliquotActions } from "@/hooks/actions/useAliquotActions";
@@ -25,16 +26,17 @@ import { describeScanRefusal } from "@/utils/scanText";
 
 const RETURN_BADGE_SIZE = 60;
 
-/** Returns the list's entries with each one's current `aliquot` and `refusal`. */
+/** Returns the list's entries as `rows`, with each one's current `aliquot` and `refusal`. */
 function useScanRows(mode) {
   const now = useNow();
   const entries = useScanListStore((state) => state[mode]);
   const query = useAliquotsByIds(entries.map((entry) => entry.aliquotId).filter(Boolean));
   const isLoaded = query.isSuccess && !query.isPlaceholderData;
-  return entries
+  const rows = entries
     .map((entry) => ({ ...entry, aliquot: query.data?.find(({ id }) => id === entry.aliquotId) }))
     .filter((row) => isLoaded || row.aliquot || !row.aliquotId)
     .map((row) => ({ ...row, refusal: describeScanRefusal(mode, row, now) }));
+  return { rows, query };
 }
 
 function VolumeButton({ row: { key, aliquot, volume = aliquot.volume } }) {
@@ -95,7 +97,7 @@ function ScanRow({ mode, row }) {
 export function ScanListPanel({ mode }) {
   const feedback = useFeedback();
   const { commitReturn } = useAliquotActions();
-  const rows = useScanRows(mode);
+  const { rows, query } = useScanRows(mode);
   const acceptedRows = rows.filter((row) => !row.refusal);
   const count = acceptedRows.length;
 
@@ -114,6 +116,7 @@ export function ScanListPanel({ mode }) {
     return commitReturn(returns).then(onDone, feedback.reportError);
   }
 
+  if (query.isError) return <QueryView query={query} />;
   return (
     <>
       <View style={styles.heading}>

@@ -1,6 +1,7 @@
 import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { READABLE_WIDTH_STYLE } from "@/components/layout/ScrollBody";
@@ -44,6 +45,8 @@ export function ScanScreen({ navigation }) {
   }
 
   function showLookUpResult({ barcode, owner, nearMatch }) {
+    // An earlier code of the same frame has opened its record, or the user has left.
+    if (!navigation.isFocused()) return null;
     if (owner) openOwner(owner);
     else setUnknownCode({ barcode, nearMatch });
     return { isAccepted: Boolean(owner), text: owner?.name ?? getText("scan.unknownCode") };
@@ -64,9 +67,9 @@ export function ScanScreen({ navigation }) {
   }
 
   return (
-    <View style={styles.screen}>
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       {isVisible && <StatusBar style="light" />}
-      <ScreenScanner onScan={handleScan} topInset={insets.top} style={styles.scanner}>
+      <ScreenScanner mode={mode} onScan={handleScan} topInset={insets.top} style={styles.scanner}>
         <ScanModeSelector mode={mode} onChange={setScanMode} />
       </ScreenScanner>
       <View
@@ -82,7 +85,7 @@ export function ScanScreen({ navigation }) {
           <ScanListPanel key={mode} mode={mode} />
         )}
       </View>
-    </View>
+    </KeyboardAvoidingView>
   );
 }
 
