@@ -1,6 +1,6 @@
 import { useNavigation } from "@react-navigation/native";
 import { useEffect, useState } from "react";
-import { AccessibilityInfo } from "react-native";
+import { AccessibilityInfo, Keyboard } from "react-native";
 
 import { AliquotRow } from "@/components/aliquot/AliquotRow";
 import { SampleRow } from "@/components/aliquot/SampleRow";
@@ -22,6 +22,12 @@ function describeAliquotResults(aliquots, searchQuery) {
   return getText(searchQuery.hasNextPage ? "search.atLeast" : "count.aliquots", {
     count: aliquots.length,
   });
+}
+
+function describeMatches({ box, sample, aliquot }, aliquotHeading) {
+  if (aliquot.length > 0) return aliquotHeading;
+  const names = [...box, ...sample].map((record) => record.name);
+  return names.length > 0 ? names.join(", ") : getText("search.noMatches");
 }
 
 function NoResults({ isSearching }) {
@@ -46,13 +52,14 @@ function NoResults({ isSearching }) {
 /** Matching boxes and samples, then `aliquots`. Without `searchQuery` these are the recent ones. */
 export function SearchResults({ aliquots, searchQuery, selection }) {
   const { openScreen } = useScreenNavigation();
-  const selectedId = useSelectedChildParams().aliquotId;
+  const selectedParams = useSelectedChildParams();
   const [expandedKinds, setExpandedKinds] = useState([]);
   const matches = selection.isSelecting ? null : searchQuery?.data;
   const records = { box: matches?.boxes ?? [], sample: matches?.samples ?? [], aliquot: aliquots };
   const aliquotHeading = describeAliquotResults(aliquots, searchQuery);
 
-  const announcement = searchQuery && !searchQuery.isPlaceholderData ? aliquotHeading : null;
+  const isAnswered = Boolean(searchQuery) && !searchQuery.isPlaceholderData;
+  const announcement = isAnswered ? describeMatches(records, aliquotHeading) : null;
   useEffect(() => {
     if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);
@@ -81,19 +88,25 @@ export function SearchResults({ aliquots, searchQuery, selection }) {
     return { text, children: expandButton };
   }
 
+  function openRecord(screenName, params) {
+    // On a tablet the field stays on screen, and its keyboard would cover the record's actions.
+    Keyboard.dismiss();
+    openScreen(screenName, params);
+  }
+
   function renderAliquot(aliquot) {
     if (!selection.isSelecting) {
-      const openAliquot = () => openScreen("Aliquot", { aliquotId: aliquot.id });
+      const openAliquot = () => openRecord("Aliquot", { aliquotId: aliquot.id });
       return (
         <AliquotRow
           aliquot={aliquot}
-          isHighlighted={aliquot.id === selectedId}
+          isHighlighted={aliquot.id === selectedParams.aliquotId}
           onPress={openAliquot}
         />
       );
     }
     const isChecked = selection.selectedIds.includes(aliquot.id);
-    const isSelectable = aliquot.status === "in";
+    const isSelectable = isChecked || aliquot.status === "in";
     return (
       <AliquotRow
         aliquot={aliquot}
@@ -113,7 +126,8 @@ export function SearchResults({ aliquots, searchQuery, selection }) {
           box={record}
           subtitle={formatSlotPath(record)}
           hasChevron
-          onPress={() => openScreen("Box", { boxId: id })}
+          isHighlighted={id === selectedParams.boxId}
+          onPress={() => openRecord("Box", { boxId: id })}
         />
       );
     }
@@ -123,7 +137,8 @@ export function SearchResults({ aliquots, searchQuery, selection }) {
         detail={record.project}
         badgeSize={44}
         hasChevron
-        onPress={() => openScreen("Sample", { sampleId: id })}
+        isHighlighted={id === selectedParams.sampleId}
+        onPress={() => openRecord("Sample", { sampleId: id })}
       />
     );
   }

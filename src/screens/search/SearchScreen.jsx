@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { AppButton } from "@/components/button/AppButton";
 import { ChipGroup } from "@/components/chip/ChipGroup";
@@ -26,7 +26,10 @@ function SearchHeader({ selection, selectableAliquots }) {
     const selectAction = {
       icon: "checkbox-multiple-marked-circle-outline",
       label: getText("selection.start"),
-      onPress: selection.startSelection,
+      onPress: () => {
+        Keyboard.dismiss();
+        selection.startSelection();
+      },
     };
     return (
       <HeaderBar
@@ -56,10 +59,12 @@ function SearchHeader({ selection, selectableAliquots }) {
 
 function CheckoutBar({ selection }) {
   const query = useAliquotsByIds(selection.selectedIds);
-  const count = selection.selectedIds.length;
+  // The watch can check out an aliquot while it is selected.
+  const aliquots = query.data?.filter((aliquot) => aliquot.status === "in") ?? [];
+  const count = aliquots.length;
   const openCheckout = () =>
     openSheet("checkout", {
-      aliquots: query.data,
+      aliquots,
       hasPickList: true,
       onDone: selection.endSelection,
     });
@@ -68,26 +73,36 @@ function CheckoutBar({ selection }) {
       <AppButton
         icon="tray-arrow-up"
         label={getText("checkout.count", { count })}
-        isDisabled={!query.data?.length || query.isPlaceholderData}
+        isDisabled={count === 0 || query.isPlaceholderData}
         onPress={openCheckout}
       />
     </ActionBar>
   );
 }
 
+/**
+ * Returns the `searchQuery` and the `answerKey` of the answer that it holds. Both are null until the
+ * first answer: a loading query keeps its previous one, which after a cleared field is unrelated.
+ */
+function useAnsweredSearch({ text, status }) {
+  const isVisible = useIsScreenVisible();
+  const hasCriteria = text !== "" || status !== null;
+  const query = useInventorySearch({ text, status }, { isEnabled: hasCriteria && isVisible });
+  const [answerKey, setAnswerKey] = useState(null);
+  const criteriaKey = hasCriteria ? `${text} ${status}` : null;
+  const isLoading = hasCriteria && (query.isPending || query.isPlaceholderData);
+  if (!isLoading && answerKey !== criteriaKey) setAnswerKey(criteriaKey);
+  return { searchQuery: answerKey === null ? null : query, answerKey };
+}
+
 export function SearchScreen() {
   const selection = useAliquotSelection();
-  const isVisible = useIsScreenVisible();
   const [text, setText] = useState("");
   const [status, setStatus] = useState(null);
   const searchText = useDebouncedValue(text).trim();
-  const isSearching = searchText !== "" || status !== null;
-  const searchQuery = useInventorySearch(
-    { text: searchText, status },
-    { isEnabled: isSearching && isVisible },
-  );
+  const { searchQuery, answerKey } = useAnsweredSearch({ text: searchText, status });
   const recentQuery = useRecentAliquots();
-  const aliquots = (isSearching ? searchQuery.data?.items : recentQuery.data) ?? [];
+  const aliquots = (searchQuery ? searchQuery.data?.items : recentQuery.data) ?? [];
 
   return (
     <ScreenFrame>
@@ -108,13 +123,13 @@ export function SearchScreen() {
           ))}
         </ChipGroup>
       </View>
-      <QueryView query={isSearching ? searchQuery : recentQuery}>
+      <QueryView query={searchQuery ?? recentQuery}>
         {() => (
           <SearchResults
-            // A new search starts at the top of its own list.
-            key={`${searchText} ${status}`}
+            // A new answer starts at the top of its own list.
+            key={answerKey}
             aliquots={aliquots}
-            searchQuery={isSearching ? searchQuery : null}
+            searchQuery={searchQuery}
             selection={selection}
           />
         )}
