@@ -1,7 +1,9 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { useEffect } from "react";
 
 import { useOverdueCount } from "@/hooks/queries/aliquotQueries";
 import { useWindowLayout } from "@/hooks/navigation/useWindowLayout";
+import { endSelection } from "@/hooks/store/selectionStore";
 import { TabBar } from "@/navigation/TabBar";
 import { TabStack } from "@/navigation/TabStack";
 import { DueScreen } from "@/screens/due/DueScreen";
@@ -29,6 +31,8 @@ const TABS = [
 export function TabNavigator() {
   const { hasRail } = useWindowLayout();
   const overdueCount = useOverdueCount().data;
+  // A selection hides the tab bar, so it must not outlive the tabs.
+  useEffect(() => endSelection, []);
   return (
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} isRail={hasRail} />}

@@ -21,8 +21,14 @@ const CHILD_KINDS = {
 };
 const DEFAULT_CHILD_KIND = { kind: "aliquot", icon: "test-tube" };
 
-function EmptyColumn({ parentRouteName }) {
-  const { kind, icon } = CHILD_KINDS[parentRouteName] ?? DEFAULT_CHILD_KIND;
+function getChildKind(parentRoutes, columnCount) {
+  const parentName = parentRoutes[parentRoutes.length - 1]?.name;
+  // With two columns a freezer's racks open over the freezers, and the second column is the box's.
+  if (!parentName || (parentName === "Freezers" && columnCount === 2)) return CHILD_KINDS.Rack;
+  return CHILD_KINDS[parentName] ?? DEFAULT_CHILD_KIND;
+}
+
+function EmptyColumn({ kind, icon }) {
   return (
     <ScreenFrame>
       <HeaderBar />
@@ -50,7 +56,6 @@ export function WorkspaceLayout({ state, descriptors, navigation, columnLimit })
   const listWidthStyle = columnCount === 3 ? styles.narrowColumn : styles.wideColumn;
 
   function renderColumn({ name, routes }, index) {
-    const previousRoutes = columns[index - 1]?.routes;
     const isLast = index === columns.length - 1;
     return (
       <View
@@ -66,9 +71,7 @@ export function WorkspaceLayout({ state, descriptors, navigation, columnLimit })
             />
           </ColumnContext>
         ) : (
-          <EmptyColumn
-            parentRouteName={previousRoutes[previousRoutes.length - 1]?.name ?? "Rack"}
-          />
+          <EmptyColumn {...getChildKind(columns[index - 1].routes, columnCount)} />
         )}
       </View>
     );

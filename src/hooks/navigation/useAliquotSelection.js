@@ -1,4 +1,4 @@
-import { useRoute } from "@react-navigation/native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { useEffect } from "react";
 
 import { useBackButton } from "@/hooks/navigation/useBackButton";
@@ -14,6 +14,7 @@ const NO_IDS = [];
 
 /** The calling screen's selection mode. It ends on Back and when the screen goes out of view. */
 export function useAliquotSelection() {
+  const navigation = useNavigation();
   const { key } = useRoute();
   const isVisible = useIsScreenVisible();
   const isSelecting = useSelectionStore((state) => state.routeKey === key);
@@ -21,11 +22,16 @@ export function useAliquotSelection() {
 
   useBackButton(isSelecting, endSelection);
   useEffect(() => {
-    if (!isVisible) return undefined;
-    return () => {
-      if (useSelectionStore.getState().routeKey === key) endSelection();
-    };
-  }, [isVisible, key]);
+    if (isSelecting && !isVisible) endSelection();
+  }, [isSelecting, isVisible]);
+  // A screen also unmounts when it moves to another column, and then its route still exists.
+  useEffect(
+    () => () => {
+      const hasRoute = navigation.getState()?.routes.some((route) => route.key === key);
+      if (!hasRoute && useSelectionStore.getState().routeKey === key) endSelection();
+    },
+    [navigation, key],
+  );
 
   return {
     isSelecting,
