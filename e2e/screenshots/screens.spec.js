@@ -1,7 +1,26 @@
 import { test } from "../support/fixtures";
-import { SCENARIOS } from "./scenarios";
+import {
+  showCustody,
+  showMapGestures,
+  showRecords,
+  showScanning,
+  showStorage,
+} from "./inventoryScenarios";
+import { showFirstLaunch, showRecovery, showSettings } from "./setupScenarios";
 
 const SETTLE_MS = 600;
+
+/** Each scenario starts on a fresh install and calls `capture(name)` at every state worth a look. */
+const SCENARIOS = {
+  "first launch": showFirstLaunch,
+  storage: showStorage,
+  "map gestures": showMapGestures,
+  custody: showCustody,
+  records: showRecords,
+  scanning: showScanning,
+  settings: showSettings,
+  recovery: showRecovery,
+};
 
 const DISPLAYS = [
   { name: "phone", viewport: { width: 390, height: 800 } },

@@ -24,3 +24,9 @@ export async function setUpFirstBox(app, { freezerName, rackName, boxName, captu
   await expect(app.getCell("A1")).toBeVisible();
   await capture("box-empty");
 }
+
+/** Loads the demo lab and opens its most varied box. */
+export async function openDemoBox(app) {
+  await app.loadDemoLab();
+  await app.openBox("ULT-1", "Rack B", "Plasma 2026");
+}

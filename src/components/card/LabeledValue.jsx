@@ -2,16 +2,18 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 
-/** A label and its value on one line, or on two if they do not fit. Renders nothing without a value. */
+/** A label and its value side by side, or stacked at large text sizes. Renders nothing without a value. */
 export function LabeledValue({ label, value, variant = "small" }) {
+  const isStacked = useHasLargeText();
   if (!value) return null;
   return (
-    <View style={styles.row}>
+    <View style={!isStacked && styles.row}>
       <AppText variant="small" color="mutedText">
         {label}
       </AppText>
-      <AppText variant={variant} style={styles.value}>
+      <AppText variant={variant} style={!isStacked && styles.value}>
         {value}
       </AppText>
     </View>
@@ -19,6 +21,6 @@ export function LabeledValue({ label, value, variant = "small" }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", columnGap: SPACING.lg },
-  value: { flexGrow: 1, maxWidth: "100%", textAlign: "right" },
+  row: { flexDirection: "row", gap: SPACING.lg },
+  value: { flex: 1, textAlign: "right" },
 });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { Touchable } from "@/components/button/Touchable";
+import { RadioMark } from "@/components/input/RadioMark";
 import { AppIcon } from "@/components/text/AppIcon";
 import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
@@ -22,6 +23,7 @@ export function ListRow({
   action,
   isChecked,
   hasChevron = false,
+  hasCheckMark = false,
   isHighlighted = false,
   role = isChecked === undefined ? "button" : "checkbox",
   ...touchableProps
@@ -45,6 +47,7 @@ export function ListRow({
         </View>
         {trailing}
       </View>
+      {hasCheckMark && <RadioMark isChecked={isChecked} />}
       {hasChevron && <AppIcon name="chevron-right" color="mutedText" />}
     </>
   );

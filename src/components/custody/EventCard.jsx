@@ -22,7 +22,7 @@ const EVENT_TONES = {
 };
 
 /** One custody event. `isInLog` adds the aliquot's name, and leaves the date to the day heading. */
-export function EventCard({ event, isInLog = false, onPress }) {
+export function EventCard({ event, isInLog = false, ...cardProps }) {
   const colors = useColors();
   const now = useNow();
   const tone = EVENT_TONES[event.type];
@@ -35,7 +35,7 @@ export function EventCard({ event, isInLog = false, onPress }) {
     .filter(Boolean)
     .join(", ");
   return (
-    <SurfaceCard accessible aria-label={label} onPress={onPress} style={styles.card}>
+    <SurfaceCard accessible aria-label={label} style={styles.card} {...cardProps}>
       <View style={[styles.stripe, { backgroundColor: colors[tone] }]} />
       <View style={styles.line}>
         <AppText variant="bodyStrong" color={tone}>

@@ -6,10 +6,12 @@ import { FieldMessage } from "@/components/input/FieldMessage";
 import { FormTextField } from "@/components/input/TextField";
 import { VOLUME_UNITS } from "@/constants/inventory";
 import { FIELD_OUTLINE_OFFSET, SPACING } from "@/constants/theme";
+import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 import { getText } from "@/utils/locale";
 
 /** The form's `volume` and `volumeUnit` on one line, followed by `children`. */
 export function VolumeFields({ form, children }) {
+  const hasLargeText = useHasLargeText();
   const volumeUnit = useWatch({ control: form.control, name: "volumeUnit" });
   return (
     <View>
@@ -20,7 +22,7 @@ export function VolumeFields({ form, children }) {
           label={getText("field.volume")}
           keyboardType="decimal-pad"
           hasExternalMessage
-          style={styles.volume}
+          style={hasLargeText ? styles.fullWidth : styles.volume}
         />
         <View role="radiogroup" style={styles.units}>
           {VOLUME_UNITS.map((unit) => (
@@ -48,5 +50,6 @@ const styles = StyleSheet.create({
     rowGap: SPACING.md,
   },
   units: { flexDirection: "row", gap: SPACING.xs, marginTop: FIELD_OUTLINE_OFFSET + 3 },
+  fullWidth: { width: "100%" },
   volume: { flexGrow: 1, flexBasis: 96, minWidth: 96 },
 });

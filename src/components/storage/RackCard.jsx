@@ -48,7 +48,7 @@ export function RackCard({ rack, onPress }) {
           </View>
         ))}
       </View>
-      <AppText variant="small" color="mutedText" style={styles.details}>
+      <AppText variant="small" color="mutedText">
         {details}
       </AppText>
     </SurfaceCard>
@@ -58,6 +58,8 @@ export function RackCard({ rack, onPress }) {
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.sm },
   heading: {
+    flexGrow: 1,
+    alignContent: "flex-start",
     minHeight: SPACING.xl,
     flexDirection: "row",
     flexWrap: "wrap",
@@ -70,5 +72,4 @@ const styles = StyleSheet.create({
   slotArea: { padding: 2 },
   slot: { aspectRatio: 1.15, borderRadius: 5, overflow: "hidden", justifyContent: "flex-end" },
   emptySlot: { borderWidth: 1, borderStyle: "dashed" },
-  details: { marginTop: "auto" },
 });

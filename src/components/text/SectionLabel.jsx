@@ -16,7 +16,7 @@ export function SectionLabel({ text, color = "mutedText", children }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", paddingLeft: SPACING.xs },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", paddingLeft: SPACING.xs },
   withoutControl: { paddingTop: SPACING.lg, paddingBottom: SPACING.sm },
-  text: { flex: 1, textTransform: "uppercase", letterSpacing: 0.6 },
+  text: { flexGrow: 1, maxWidth: "100%", textTransform: "uppercase", letterSpacing: 0.6 },
 });

@@ -44,6 +44,11 @@ export const queryClient = new QueryClient({
 });
 
 export function refetchInventory() {
+  // A result that no screen shows is dropped, so that the next screen never starts from stale data.
+  queryClient.removeQueries({
+    queryKey: [INVENTORY_KEY],
+    predicate: (query) => query.getObserversCount() === 0,
+  });
   return queryClient.invalidateQueries({ queryKey: [INVENTORY_KEY] });
 }
 

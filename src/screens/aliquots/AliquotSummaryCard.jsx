@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
 
 import { CellBadge } from "@/components/aliquot/SampleBadge";
+import { RecordHeading } from "@/components/card/RecordHeading";
 import { StatRow } from "@/components/card/StatRow";
 import { SurfaceCard } from "@/components/card/SurfaceCard";
 import { NoticeBanner } from "@/components/feedback/NoticeBanner";
 import { BoxRow } from "@/components/storage/BoxRow";
-import { AppText } from "@/components/text/AppText";
 import { SPACING, STATUS_TONES } from "@/constants/theme";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useBox } from "@/hooks/queries/boxQueries";
@@ -74,22 +74,12 @@ export function AliquotSummaryCard({ aliquot }) {
   ];
   return (
     <SurfaceCard style={styles.card}>
-      <View style={styles.heading}>
-        <CellBadge aliquot={aliquot} size={56} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
-            {aliquot.sampleName}
-          </AppText>
-          <AppText variant="small" color="mutedText">
-            {joinDetails(getText("aliquot.numberOf", aliquot), aliquot.project)}
-          </AppText>
-          {aliquot.barcode && (
-            <AppText variant="code" color="mutedText" selectable>
-              {aliquot.barcode}
-            </AppText>
-          )}
-        </View>
-      </View>
+      <RecordHeading
+        badge={<CellBadge aliquot={aliquot} size={56} />}
+        title={aliquot.sampleName}
+        subtitle={joinDetails(getText("aliquot.numberOf", aliquot), aliquot.project)}
+        barcode={aliquot.barcode}
+      />
       <NoticeBanner
         tone={STATUS_TONES[status]}
         icon={STATUS_ICONS[status]}
@@ -103,7 +93,5 @@ export function AliquotSummaryCard({ aliquot }) {
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
-  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  titles: { flex: 1 },
   location: { marginHorizontal: -SPACING.md, marginVertical: -SPACING.sm },
 });

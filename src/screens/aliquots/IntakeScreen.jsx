@@ -1,5 +1,3 @@
-import { useState } from "react";
-
 import { AppButton } from "@/components/button/AppButton";
 import { EmptyListView } from "@/components/feedback/EmptyListView";
 import { FormScreenFrame } from "@/components/layout/FormScreenFrame";
@@ -18,14 +16,11 @@ function findDefaultBox(boxes, recentBoxIds) {
 
 function IntakeInDefaultBox({ navigation, params }) {
   const query = useBoxes();
-  // The form keeps the first box that it gets, and a stale list may name a full or deleted one.
-  const [wasStaleOnMount] = useState(query.isStale);
-  const isCurrent = !wasStaleOnMount || query.isFetchedAfterMount;
   const recentBoxIds = useSettingsStore((settings) => settings.recentBoxIds);
   const title = getText("intake.title");
   const openFreezers = () => navigation.popTo("Tabs", { screen: "FreezersTab" });
   return (
-    <RecordLoader title={title} query={isCurrent ? query : { data: undefined }}>
+    <RecordLoader title={title} query={query}>
       {(boxes) =>
         boxes.length > 0 ? (
           <IntakeForm {...params} boxId={findDefaultBox(boxes, recentBoxIds).id} />

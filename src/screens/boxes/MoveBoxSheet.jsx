@@ -7,12 +7,12 @@ import { SectionedList } from "@/components/card/SectionedList";
 import { ChipGroup } from "@/components/chip/ChipGroup";
 import { ChoiceChip } from "@/components/chip/ChoiceChip";
 import { QueryView } from "@/components/feedback/QueryView";
-import { RadioMark } from "@/components/input/RadioMark";
 import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { SheetFrame } from "@/components/sheet/SheetFrame";
 import { SPACING } from "@/constants/theme";
 import { useFeedback } from "@/hooks/actions/useFeedback";
 import { useSheetAction } from "@/hooks/actions/useSheetAction";
+import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 import { useMoveBox } from "@/hooks/queries/boxQueries";
 import { useRacks } from "@/hooks/queries/rackQueries";
 import { formatSlotPath, joinDetails } from "@/utils/displayText";
@@ -23,7 +23,12 @@ function listFreeSlots(rack) {
   return listFreeSlotIndexes(rack.slotCount, rack.usedSlotIndexes);
 }
 
+function formatSlot(slotIndex) {
+  return getText("rack.slot", { slotNumber: slotIndex + 1 });
+}
+
 export function MoveBoxSheet({ box }) {
+  const hasLargeText = useHasLargeText();
   const feedback = useFeedback();
   const query = useRacks();
   const moveBox = useMoveBox();
@@ -50,7 +55,7 @@ export function MoveBoxSheet({ box }) {
         title={rack.name}
         subtitle={subtitle}
         label={[rack.freezerName, rack.name, subtitle].join(", ")}
-        trailing={<RadioMark isChecked={isChecked} />}
+        hasCheckMark
         onPress={() => setTarget({ rack, slotIndex: freeSlots[0] })}
       />
     );
@@ -65,7 +70,13 @@ export function MoveBoxSheet({ box }) {
       buttons={
         <AppButton
           icon="arrow-all"
-          label={target ? getText("move.confirm", { destination }) : getText("moveBox.choose")}
+          label={
+            target
+              ? getText("move.confirm", {
+                  destination: hasLargeText ? formatSlot(target.slotIndex) : destination,
+                })
+              : getText("moveBox.choose")
+          }
           isDisabled={!target}
           onPress={() => runAndClose(commitMove)}
         />
@@ -88,7 +99,7 @@ export function MoveBoxSheet({ box }) {
             {listFreeSlots(target.rack).map((slotIndex) => (
               <ChoiceChip
                 key={slotIndex}
-                label={getText("rack.slot", { slotNumber: slotIndex + 1 })}
+                label={formatSlot(slotIndex)}
                 isSelected={slotIndex === target.slotIndex}
                 onPress={() => setTarget({ ...target, slotIndex })}
               />

@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { AppButton } from "@/components/button/AppButton";
@@ -13,7 +12,8 @@ import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { SPACING } from "@/constants/theme";
 import { useDebouncedValue } from "@/hooks/form/useDebouncedValue";
-import { useIsScreenVisible } from "@/hooks/navigation/useColumn";
+import { useIsScreenVisible, useSelectedChildParams } from "@/hooks/navigation/useColumn";
+import { useRouteState } from "@/hooks/navigation/useRouteState";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useCustodyLog } from "@/hooks/queries/custodyQueries";
 import { useNow } from "@/hooks/store/clockStore";
@@ -24,9 +24,10 @@ import { listActiveFilters, NO_LOG_FILTERS } from "@/utils/logFilters";
 
 export function CustodyLogScreen() {
   const now = useNow();
+  const selectedId = useSelectedChildParams().aliquotId;
   const { openScreen, closeScreen } = useScreenNavigation();
-  const [text, setText] = useState("");
-  const [filters, setFilters] = useState(NO_LOG_FILTERS);
+  const [text, setText] = useRouteState("text", "");
+  const [filters, setFilters] = useRouteState("filters", NO_LOG_FILTERS);
   const searchText = useDebouncedValue(text);
   const query = useCustodyLog(
     { ...filters, text: searchText },
@@ -101,7 +102,7 @@ export function CustodyLogScreen() {
             pagedQuery={query}
             getSection={(event) => ({ text: formatDayHeading(event.at, now) })}
             renderItem={(event) => (
-              <EventCard event={event} isInLog onPress={() => openEvent(event)} />
+              <EventCard event={event} isInLog isSelected={event.aliquotId === selectedId} onPress={() => openEvent(event)} />
             )}
             isSeparateCard
             emptyView={emptyView}

@@ -117,11 +117,14 @@ export function FreezerScreen({ navigation, route }) {
   const requestDeletion = () =>
     confirmDeletion({
       name: freezer.name,
-      message: getText("freezer.deleteMessage", {
-        count: freezer.racks.length,
-        racks: getText("count.racks", { count: freezer.racks.length }),
-        boxes: getText("count.emptyBoxes", { count: freezer.boxCount }),
-      }),
+      message: getText(
+        freezer.boxCount > 0 ? "freezer.deleteWithBoxesMessage" : "freezer.deleteMessage",
+        {
+          count: freezer.racks.length,
+          racks: getText("count.racks", { count: freezer.racks.length }),
+          boxes: getText("count.emptyBoxes", { count: freezer.boxCount }),
+        },
+      ),
       storedAliquotCount: freezer.occupiedCount,
       deleteRecord: () => deleteFreezer({ freezerId }),
     });

@@ -4,7 +4,6 @@ import { AppButton } from "@/components/button/AppButton";
 import { IconTile } from "@/components/card/IconTile";
 import { ListRow } from "@/components/card/ListRow";
 import { NoticeBanner } from "@/components/feedback/NoticeBanner";
-import { RadioMark } from "@/components/input/RadioMark";
 import { SheetFrame } from "@/components/sheet/SheetFrame";
 import { SheetRows } from "@/components/sheet/SheetRows";
 import { getFreezerIcon } from "@/components/storage/FreezerCard";
@@ -61,7 +60,7 @@ export function MoveRackSheet({ rack }) {
             title={freezer.name}
             subtitle={joinDetails(freezer.location, formatTemperature(freezer.tempC))}
             leading={<IconTile icon={getFreezerIcon(freezer)} />}
-            trailing={<RadioMark isChecked={freezer.id === target?.id} />}
+            hasCheckMark
             onPress={() => setTarget(freezer)}
           />
         ))}

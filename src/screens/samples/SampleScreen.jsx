@@ -1,9 +1,10 @@
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AliquotRow } from "@/components/aliquot/AliquotRow";
 import { SampleBadge } from "@/components/aliquot/SampleBadge";
 import { AppButton } from "@/components/button/AppButton";
 import { LabeledValue } from "@/components/card/LabeledValue";
+import { RecordHeading } from "@/components/card/RecordHeading";
 import { SectionedList } from "@/components/card/SectionedList";
 import { StatRow } from "@/components/card/StatRow";
 import { SurfaceCard } from "@/components/card/SurfaceCard";
@@ -43,20 +44,14 @@ function SampleSummaryCard({ sample, storedAliquots }) {
   ];
   return (
     <SurfaceCard style={styles.card}>
-      <View style={styles.heading}>
-        <SampleBadge name={sample.name} colorIndex={sample.colorIndex} size={56} />
-        <View style={styles.titles}>
-          <AppText role="heading" variant="headline">
-            {sample.name}
-          </AppText>
-          <AppText variant="small" color="mutedText">
-            {joinDetails(sample.project ?? getText("samples.noProject"), sample.sampleType)}
-          </AppText>
-        </View>
-      </View>
+      <RecordHeading
+        badge={<SampleBadge name={sample.name} colorIndex={sample.colorIndex} size={56} />}
+        title={sample.name}
+        subtitle={joinDetails(sample.project ?? getText("samples.noProject"), sample.sampleType)}
+        barcode={sample.barcode}
+      />
       <LabeledValue label={getText("field.source")} value={sample.source} />
       <LabeledValue label={getText("field.collectedOn")} value={collectedOn} />
-      <LabeledValue label={getText("field.barcode")} value={sample.barcode} variant="code" />
       {sample.notes && <AppText selectable>{sample.notes}</AppText>}
       <StatRow stats={stats} />
     </SurfaceCard>
@@ -142,6 +137,4 @@ export function SampleScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   card: { marginTop: SPACING.md },
-  heading: { flexDirection: "row", alignItems: "center", gap: SPACING.md },
-  titles: { flex: 1 },
 });

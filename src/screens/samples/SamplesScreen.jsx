@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { SampleRow } from "@/components/aliquot/SampleRow";
@@ -14,6 +13,7 @@ import { SPACING } from "@/constants/theme";
 import { useOpenCreateForm } from "@/hooks/actions/useOpenCreateForm";
 import { useDebouncedValue } from "@/hooks/form/useDebouncedValue";
 import { useSelectedChildParams } from "@/hooks/navigation/useColumn";
+import { useRouteState } from "@/hooks/navigation/useRouteState";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useSamples } from "@/hooks/queries/sampleQueries";
 import { getText } from "@/utils/locale";
@@ -27,7 +27,7 @@ export function SamplesScreen() {
   const { openScreen } = useScreenNavigation();
   const openCreateForm = useOpenCreateForm();
   const selectedId = useSelectedChildParams().sampleId;
-  const [text, setText] = useState("");
+  const [text, setText] = useRouteState("text", "");
   const searchText = useDebouncedValue(text);
   const query = useSamples({ text: searchText, order: "project" });
   const addAction = {

@@ -7,7 +7,6 @@ import { SampleRow } from "@/components/aliquot/SampleRow";
 import { AppButton } from "@/components/button/AppButton";
 import { SectionedList } from "@/components/card/SectionedList";
 import { EmptyListView } from "@/components/feedback/EmptyListView";
-import { RadioMark } from "@/components/input/RadioMark";
 import { BoxRow } from "@/components/storage/BoxRow";
 import { useSelectedChildParams } from "@/hooks/navigation/useColumn";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
@@ -112,7 +111,7 @@ export function SearchResults({ aliquots, searchQuery, selection }) {
         aliquot={aliquot}
         isChecked={isChecked}
         isDisabled={!isSelectable}
-        {...(isSelectable && { trailing: <RadioMark isChecked={isChecked} /> })}
+        {...(isSelectable && { hasCheckMark: true, trailing: null })}
         onPress={() => selection.toggleAliquots([aliquot])}
       />
     );

@@ -1,63 +1,7 @@
-import { setUpFirstBox } from "../support/journeys";
+import { openDemoBox } from "../support/journeys";
 
-const PASSWORD = "minus eighty degrees";
-const LONG_NAME = "Liquid nitrogen vapour-phase store, second floor annexe";
-
-async function openPlasmaBox(app) {
-  await app.loadDemoLab();
-  await app.openBox("ULT-1", "Rack B", "Plasma 2026");
-}
-
-async function showFirstLaunch(app, capture) {
-  await capture("first-launch");
-  for (const tab of ["Search", "Due", "Settings", "Scan"]) {
-    await app.tapTab(tab);
-    await capture(`empty-${tab.toLowerCase()}`);
-  }
-  await app.callFake("camera", "setPromptAnswer", "denied");
-  await app.tapControl("Allow camera");
-  await capture("scan-denied");
-  await app.tapTab("Freezers");
-  await app.tapControl("Add freezer");
-  await app.fillField("Set temperature (°C)", "20");
-  await app.tapControl("Save");
-  await capture("freezer-form-errors");
-  await app.tapControl("Close");
-  await capture("discard-dialog");
-  await app.tapControl("Discard");
-  await setUpFirstBox(app, {
-    freezerName: LONG_NAME,
-    rackName: LONG_NAME,
-    boxName: LONG_NAME,
-    capture,
-  });
-  await app.tapCell("A1");
-  await app.tapControl("New sample");
-  await app.fillField("Name", `${LONG_NAME}, ${LONG_NAME}`);
-  await capture("sample-form");
-  await app.tapControl("Collected: Not set");
-  await capture("date-picker");
-  await app.tapControl("OK");
-  await app.tapControl("Save");
-  await app.getControl(/^Sample: Liquid/).waitFor();
-  await app.tapControl("Save");
-  await app.getControl("Scan vials").waitFor();
-  await app.tapCell("A1");
-  await capture("aliquot-long-names");
-  await app.openApp(app.page.url());
-  await capture("freezers-long-names");
-  await app.tapControl("Add freezer");
-  await capture("upgrade");
-  await app.callFake("billing", "setSwitches", { refuse: true });
-  await app.tapControl("Buy");
-  await capture("upgrade-declined");
-  await app.callFake("billing", "setSwitches", { refuse: false });
-  await app.tapControl("Buy");
-  await capture("upgrade-success");
-}
-
-async function showStorage(app, capture) {
-  await openPlasmaBox(app);
+export async function showStorage(app, capture) {
+  await openDemoBox(app);
   await capture("box");
   await app.tapControl("More actions for Plasma 2026");
   await capture("box-menu");
@@ -97,8 +41,8 @@ async function showStorage(app, capture) {
   await capture("delete-refused");
 }
 
-async function showMapGestures(app, capture) {
-  await openPlasmaBox(app);
+export async function showMapGestures(app, capture) {
+  await openDemoBox(app);
   await app.liftCell("E6");
   await app.page.mouse.move(...(await app.getCenter(app.getCell("G5"))), { steps: 8 });
   await capture("drag");
@@ -120,8 +64,8 @@ async function showMapGestures(app, capture) {
   await capture("box-list");
 }
 
-async function showCustody(app, capture) {
-  await openPlasmaBox(app);
+export async function showCustody(app, capture) {
+  await openDemoBox(app);
   await app.tapCell("A2");
   await capture("aliquot");
   await app.tapControl("Edit aliquot");
@@ -149,7 +93,7 @@ async function showCustody(app, capture) {
   await capture("aliquot-consumed");
 }
 
-async function showRecords(app, capture) {
+export async function showRecords(app, capture) {
   await app.loadDemoLab();
   await app.tapControl("Custody log");
   await capture("custody-log");
@@ -178,8 +122,8 @@ async function showRecords(app, capture) {
   await capture("pick-list");
 }
 
-async function showScanning(app, capture) {
-  await openPlasmaBox(app);
+export async function showScanning(app, capture) {
+  await openDemoBox(app);
   await app.tapControl("Scan vials");
   await app.tapControl(/^Check box/);
   for (const code of ["0364418239", "0364418240", "0364418207", "FR-9001"])
@@ -208,59 +152,3 @@ async function showScanning(app, capture) {
   for (const code of ["0364418227", "0364418207"]) await app.scanCode(code);
   await capture("scan-return");
 }
-
-async function showSettings(app, capture) {
-  await app.loadDemoLab();
-  await app.tapTab("Settings");
-  await capture("settings");
-  await app.getText(/^Rimebox \d/).scrollIntoViewIfNeeded();
-  await capture("settings-end");
-  await app.tapControl(/^Reminder time/);
-  await capture("reminder-time");
-  await app.tapControl("Close");
-  await app.tapControl(/^Export archive/);
-  await app.fillField("Password", PASSWORD);
-  await app.fillField("Repeat password", PASSWORD);
-  await capture("export");
-  const download = app.page.waitForEvent("download");
-  await app.tapControl("Export");
-  await capture("export-progress", { settleMs: 0 });
-  const archivePath = await (await download).path();
-  await capture("export-done");
-  await app.tapControl("Done");
-  await app.tapControl("Restore archive");
-  await capture("restore");
-  const fileChooser = app.page.waitForEvent("filechooser");
-  await app.tapControl("Choose file");
-  await (await fileChooser).setFiles(archivePath);
-  await app.fillField("Password", "wrong password");
-  await app.tapControl("Open archive");
-  await app.getText("Password incorrect or file damaged").waitFor();
-  await capture("restore-wrong-password");
-  await app.fillField("Password", PASSWORD);
-  await app.tapControl("Open archive");
-  await app.fillField("Type REPLACE to confirm", "REPLACE");
-  await capture("restore-preview");
-}
-
-async function showRecovery(app, capture) {
-  for (const code of ["DATABASE_DAMAGED", "DATABASE_NEWER", "STORAGE_FULL"]) {
-    await app.page.evaluate(
-      (errorCode) => globalThis.rimebox.simulateDatabaseError(errorCode),
-      code,
-    );
-    await capture(`recovery-${code.toLowerCase()}`);
-  }
-}
-
-/** Each scenario starts on a fresh install and calls `capture(name)` at every state worth a look. */
-export const SCENARIOS = {
-  "first launch": showFirstLaunch,
-  storage: showStorage,
-  "map gestures": showMapGestures,
-  custody: showCustody,
-  records: showRecords,
-  scanning: showScanning,
-  settings: showSettings,
-  recovery: showRecovery,
-};
