@@ -38,7 +38,7 @@ export function CameraControls({ switches, isVertical, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginTop: "auto", flexDirection: "row", justifyContent: "center", gap: SPACING.lg },
+  row: { flexDirection: "row", justifyContent: "center", gap: SPACING.lg },
   column: { position: "absolute", right: SPACING.md, bottom: SPACING.sm, gap: SPACING.xs },
   control: {
     width: SIZES.button,

@@ -1,12 +1,12 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { NoticeBanner } from "@/components/feedback/NoticeBanner";
 import { READABLE_WIDTH_STYLE } from "@/components/layout/ScrollBody";
 import { CameraControls } from "@/components/scanner/CameraControls";
 import { CameraNotice } from "@/components/scanner/CameraNotice";
 import { ManualCodeEntry } from "@/components/scanner/ManualCodeEntry";
 import { Reticle } from "@/components/scanner/Reticle";
+import { getResultTone, ScanResult } from "@/components/scanner/ScanResult";
 import { useScanQueue } from "@/components/scanner/useScanQueue";
 import { CAMERA_COLORS, DARK_COLORS, SIZES, SPACING } from "@/constants/theme";
 import { useAdapters } from "@/contexts/AdaptersContext";
@@ -46,7 +46,6 @@ export function Scanner({ isActive, mode, onScan, topInset = 0, style, children 
   // Scanning needs no touches, so the idle timer would lock the phone in mid-batch.
   useKeepAwake(isRunning);
   const isCompact = viewSize !== null && viewSize.height < COMPACT_HEIGHT;
-  const resultTone = lastResult?.isAccepted ? "success" : "warning";
 
   return (
     <AppearanceContext value={{ ...appearance, colors: DARK_COLORS }}>
@@ -67,12 +66,18 @@ export function Scanner({ isActive, mode, onScan, topInset = 0, style, children 
         {hasCamera && viewSize && (
           <Reticle
             viewSize={viewSize}
-            color={lastResult ? DARK_COLORS[resultTone] : CAMERA_COLORS.foreground}
+            color={lastResult ? DARK_COLORS[getResultTone(lastResult)] : CAMERA_COLORS.foreground}
           />
         )}
         <View style={[styles.overlay, { marginTop: topInset }]}>
           {children}
-          <View style={[styles.messages, hasCamera && isCompact && styles.besideControls]}>
+          <View
+            style={[
+              styles.messages,
+              hasCamera && styles.overCamera,
+              hasCamera && isCompact && styles.besideControls,
+            ]}
+          >
             {(hasNotice || switches.isTyping) && (
               <ManualCodeEntry
                 isActive={isActive}
@@ -80,11 +85,11 @@ export function Scanner({ isActive, mode, onScan, topInset = 0, style, children 
                 onSubmit={enqueueCode}
               />
             )}
-            <NoticeBanner
-              text={lastResult?.text}
-              tone={resultTone}
-              icon={lastResult?.isAccepted ? "check-circle-outline" : undefined}
-            />
+            {lastResult && (
+              <View style={hasCamera && styles.belowReticle}>
+                <ScanResult result={lastResult} />
+              </View>
+            )}
           </View>
           {hasCamera && (
             <CameraControls switches={switches} isVertical={isCompact} onChange={setSwitches} />
@@ -106,6 +111,8 @@ export function Scanner({ isActive, mode, onScan, topInset = 0, style, children 
 const styles = StyleSheet.create({
   scanner: { backgroundColor: CAMERA_COLORS.background, overflow: "hidden" },
   messages: { gap: SPACING.sm },
+  overCamera: { flex: 1 },
+  belowReticle: { marginTop: "auto" },
   besideControls: { marginRight: SIZES.button + SPACING.sm },
   overlay: { ...READABLE_WIDTH_STYLE, flex: 1, padding: SPACING.md, gap: SPACING.sm },
 });

@@ -102,7 +102,12 @@ export function CustodyLogScreen() {
             pagedQuery={query}
             getSection={(event) => ({ text: formatDayHeading(event.at, now) })}
             renderItem={(event) => (
-              <EventCard event={event} isInLog isSelected={event.aliquotId === selectedId} onPress={() => openEvent(event)} />
+              <EventCard
+                event={event}
+                isInLog
+                isSelected={event.aliquotId === selectedId}
+                onPress={() => openEvent(event)}
+              />
             )}
             isSeparateCard
             emptyView={emptyView}
