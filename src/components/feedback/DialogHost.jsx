@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Dialog, Portal } from "react-native-paper";
 
 import { AppButton } from "@/components/button/AppButton";
@@ -8,6 +8,10 @@ import { RADII, SPACING } from "@/constants/theme";
 import { useScreenReaderFocus } from "@/hooks/lifecycle/useScreenReaderFocus";
 import { resolveDialog, useOverlayStore } from "@/hooks/store/overlayStore";
 import { getText } from "@/utils/locale";
+
+const MAX_WIDTH = 400;
+const WINDOW_WIDTH_RATIO = 0.9;
+const MAX_WINDOW_HEIGHT_RATIO = 0.85;
 
 function DialogContent({ title, message, confirmLabel, cancelLabel, isDestructive }) {
   const titleRef = useScreenReaderFocus();
@@ -41,10 +45,17 @@ function DialogContent({ title, message, confirmLabel, cancelLabel, isDestructiv
 /** Renders the dialog that `showDialog` has requested. */
 export function DialogHost() {
   const dialog = useOverlayStore((state) => state.dialog);
+  const { width, height } = useWindowDimensions();
   if (!dialog) return null;
+  // On iOS, Paper applies `width` to an outer view and `maxWidth` and `maxHeight` to an inner one,
+  // where a percentage would refer to the dialog itself.
+  const size = {
+    width: Math.min(MAX_WIDTH, width * WINDOW_WIDTH_RATIO),
+    maxHeight: height * MAX_WINDOW_HEIGHT_RATIO,
+  };
   return (
     <Portal>
-      <Dialog visible onDismiss={() => resolveDialog(false)} style={styles.dialog}>
+      <Dialog visible onDismiss={() => resolveDialog(false)} style={[styles.dialog, size]}>
         <DialogContent {...dialog} />
       </Dialog>
     </Portal>
@@ -52,13 +63,7 @@ export function DialogHost() {
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: "center",
-    width: "90%",
-    maxWidth: 400,
-    maxHeight: "85%",
-    borderRadius: RADII.sheet,
-  },
+  dialog: { alignSelf: "center", borderRadius: RADII.sheet },
   content: { padding: SPACING.lg + SPACING.xs, gap: SPACING.sm },
   message: { marginBottom: SPACING.md },
 });
