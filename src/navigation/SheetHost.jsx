@@ -20,9 +20,10 @@ export function SheetHost() {
       removeSheet: () => removeSheet(id),
     };
     return (
-      // While a sheet closes, this layer absorbs the second tap of a double tap.
-      <View key={id} aria-hidden={!isTopmost} style={StyleSheet.absoluteFill}>
-        <View role="dialog" style={[styles.layer, !isTopmost && styles.inert]}>
+      // While a sheet closes, this layer absorbs the second tap of a double tap. A collapsable
+      // view would be flattened while topmost, and each change would detach the sheet's native views.
+      <View key={id} aria-hidden={!isTopmost} collapsable={false} style={StyleSheet.absoluteFill}>
+        <View role="dialog" collapsable={false} style={[styles.layer, !isTopmost && styles.inert]}>
           <SheetContext value={sheet}>
             <Sheet {...props} />
           </SheetContext>

@@ -60,7 +60,7 @@ export function SheetFrame({
 }) {
   const { isMotionReduced } = useAppearance();
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
   const sheet = useSheet();
   const sheetRef = useRef(null);
 
@@ -72,6 +72,10 @@ export function SheetFrame({
   useEffect(() => {
     if (sheet.isClosing) sheetRef.current.forceClose();
   }, [sheet.isClosing]);
+
+  const topInset = insets.top + SPACING.md;
+  // After a rotation the library ignores a new position of 0, which would leave the sheet off screen.
+  const maxFittedHeight = height - topInset - 1;
 
   const header = <SheetHeader {...headerProps} onClose={requestClose} />;
   const footer = (
@@ -92,11 +96,12 @@ export function SheetFrame({
         overrideReduceMotion={isMotionReduced ? ReduceMotion.Always : ReduceMotion.Never}
         snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
         enableDynamicSizing={!isFullHeight}
+        maxDynamicContentSize={maxFittedHeight}
         enableContentPanningGesture={!isFullHeight}
         enablePanDownToClose={!isDirty}
         keyboardBehavior={isFullHeight ? "extend" : "interactive"}
         keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACING.md}
+        topInset={topInset}
         onClose={sheet.removeSheet}
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
