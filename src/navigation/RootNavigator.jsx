@@ -11,7 +11,7 @@ import { useWatchSync } from "@/hooks/lifecycle/useWatchSync";
 import { useHasOverlay } from "@/hooks/store/overlayStore";
 import { SheetHost } from "@/navigation/SheetHost";
 import { TabNavigator } from "@/navigation/TabNavigator";
-import { useStackOptions } from "@/navigation/useStackOptions";
+import { MAP_SCREEN_OPTIONS, useStackOptions } from "@/navigation/useStackOptions";
 import { IntakeScreen } from "@/screens/aliquots/IntakeScreen";
 import { ExportScreen } from "@/screens/archive/ExportScreen";
 import { RestoreScreen } from "@/screens/archive/RestoreScreen";
@@ -57,9 +57,13 @@ export function RootNavigator({ hasDatabase }) {
               <Stack.Screen name="RackForm" component={RackFormScreen} />
               <Stack.Screen name="BoxForm" component={BoxFormScreen} />
               <Stack.Screen name="SampleForm" component={SampleFormScreen} />
-              <Stack.Screen name="Intake" component={IntakeScreen} />
-              <Stack.Screen name="FillBox" component={FillBoxScreen} />
-              <Stack.Screen name="CheckBox" component={CheckBoxScreen} />
+              <Stack.Screen name="Intake" component={IntakeScreen} options={MAP_SCREEN_OPTIONS} />
+              <Stack.Screen name="FillBox" component={FillBoxScreen} options={MAP_SCREEN_OPTIONS} />
+              <Stack.Screen
+                name="CheckBox"
+                component={CheckBoxScreen}
+                options={MAP_SCREEN_OPTIONS}
+              />
               <Stack.Screen name="Export" component={ExportScreen} />
             </>
           ) : (

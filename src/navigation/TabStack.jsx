@@ -1,6 +1,6 @@
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
-import { useStackOptions } from "@/navigation/useStackOptions";
+import { MAP_SCREEN_OPTIONS, useStackOptions } from "@/navigation/useStackOptions";
 import { WorkspaceLayout } from "@/navigation/WorkspaceLayout";
 import { AliquotScreen } from "@/screens/aliquots/AliquotScreen";
 import { BoxScreen } from "@/screens/boxes/BoxScreen";
@@ -22,7 +22,7 @@ export function TabStack({ tab }) {
       <Stack.Screen name={tab.rootName} component={tab.rootScreen} />
       <Stack.Screen name="Freezer" component={FreezerScreen} />
       <Stack.Screen name="Rack" component={RackScreen} />
-      <Stack.Screen name="Box" component={BoxScreen} />
+      <Stack.Screen name="Box" component={BoxScreen} options={MAP_SCREEN_OPTIONS} />
       <Stack.Screen name="Aliquot" component={AliquotScreen} />
       <Stack.Screen name="Samples" component={SamplesScreen} />
       <Stack.Screen name="Sample" component={SampleScreen} />

@@ -41,6 +41,8 @@ export const MapCell = memo(function MapCell({
       aria-selected={isSelected}
       accessibilityActions={isMovable ? PRESS_AND_MOVE_ACTIONS : PRESS_ACTIONS}
       onAccessibilityAction={(event) => onAction(event.nativeEvent.actionName, { row, col })}
+      // VoiceOver's double tap does not send the "activate" action.
+      onAccessibilityTap={() => onAction("activate", { row, col })}
       style={[styles.cell, { left: col * pitch, top: row * pitch, width: pitch, height: pitch }]}
     >
       {caption && <CellCaption caption={caption} color={captionColor} pitch={pitch} />}
