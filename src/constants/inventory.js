@@ -12,3 +12,6 @@ export const EVENT_TYPES = [
 ];
 
 export const SAMPLE_COLOR_COUNT = 8;
+
+/** The status that an aliquot must have for a scanned or watch action. */
+export const REQUIRED_STATUSES = { checkout: "in", return: "out" };

@@ -1,4 +1,5 @@
 import { RuleError } from "@/errors/RuleError";
+import { runExclusiveTask } from "@/utils/taskQueue";
 
 // expo-sqlite's errors carry SQLite's message but not its result code.
 const DAMAGE_MESSAGE =
@@ -30,13 +31,7 @@ function createExecutor(connection) {
  */
 export function createDatabase(connection) {
   const executor = createExecutor(connection);
-  let queueTail = Promise.resolve();
-
-  function enqueueTask(task) {
-    const result = queueTail.then(() => task(executor));
-    queueTail = result.catch(() => {});
-    return result;
-  }
+  const enqueueTask = (task) => runExclusiveTask(executor, () => task(executor));
 
   function runTransaction(task) {
     return enqueueTask(async () => {

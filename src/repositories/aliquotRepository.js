@@ -51,6 +51,13 @@ export function findCheckedOutAliquots(executor, { limit, offset }) {
   );
 }
 
+export async function countCheckedOutAliquots(executor) {
+  const row = await executor.getFirst(
+    "SELECT count(*) AS checkedOutCount FROM aliquots WHERE status = 'out'",
+  );
+  return row.checkedOutCount;
+}
+
 export async function countOverdueAliquots(executor, now) {
   const row = await executor.getFirst(
     "SELECT count(*) AS overdueCount FROM aliquots WHERE status = 'out' AND due_at < ?",

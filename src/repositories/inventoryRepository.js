@@ -3,7 +3,7 @@ import { buildSelectList, insertRecords } from "@/repositories/recordRepository"
 import { ALIQUOTS, BOXES, CUSTODY_EVENTS, FREEZERS, RACKS, SAMPLES } from "@/repositories/tables";
 import { splitIntoChunks } from "@/utils/chunks";
 
-// Reads and writes of the whole inventory, for export and restore.
+// Reads and writes of the whole inventory.
 
 export const COLLECTION_TABLES = {
   freezers: FREEZERS,
@@ -21,6 +21,14 @@ export function countAllRecords(executor) {
     (name) => `(SELECT count(*) FROM ${COLLECTION_TABLES[name].name}) AS ${name}`,
   );
   return executor.getFirst(`SELECT ${counts.join(", ")}`);
+}
+
+/** Returns the counts that the free plan limits. */
+export function countLimitedRecords(executor) {
+  return executor.getFirst(
+    `SELECT (SELECT count(*) FROM freezers) AS freezer, (SELECT count(*) FROM racks) AS rack,
+            (SELECT count(*) FROM boxes) AS box, (SELECT count(*) FROM samples) AS sample`,
+  );
 }
 
 /** Returns the next records in insertion order, each with the `rowid` to continue from. */

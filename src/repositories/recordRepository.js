@@ -58,11 +58,3 @@ export function updateRecords(executor, table, records) {
 export function deleteRecords(executor, table, ids) {
   return executor.run(`DELETE FROM ${table.name} WHERE id ${IN_JSON_ARRAY}`, [JSON.stringify(ids)]);
 }
-
-/** Returns the counts that the free plan limits. */
-export function countLimitedRecords(executor) {
-  return executor.getFirst(
-    `SELECT (SELECT count(*) FROM freezers) AS freezer, (SELECT count(*) FROM racks) AS rack,
-            (SELECT count(*) FROM boxes) AS box, (SELECT count(*) FROM samples) AS sample`,
-  );
-}

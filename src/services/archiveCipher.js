@@ -1,7 +1,7 @@
 import { gcm } from "@noble/ciphers/aes.js";
 import { pbkdf2Async } from "@noble/hashes/pbkdf2.js";
 import { sha256 } from "@noble/hashes/sha2.js";
-import { concatBytes, isBytes, utf8ToBytes } from "@noble/hashes/utils.js";
+import { concatBytes, utf8ToBytes } from "@noble/hashes/utils.js";
 
 import { RuleError } from "@/errors/RuleError";
 import {
@@ -49,12 +49,11 @@ function parseBody(plaintext) {
 }
 
 /**
- * Returns the archive's bytes. `payload` is the body as an object, or as its UTF-8 JSON.
+ * Returns the archive's bytes. `plaintext` is the body as UTF-8 JSON.
  * `beginStep` is awaited before "derivingKey" and "encrypting".
  */
-export async function encryptArchive({ payload, password, salt, nonce, beginStep }) {
+export async function encryptArchive({ plaintext, password, salt, nonce, beginStep }) {
   const headerBytes = encodeHeader({ salt, nonce });
-  const plaintext = isBytes(payload) ? payload : new TextEncoder().encode(JSON.stringify(payload));
   assertArchiveSize(headerBytes.length + 1 + plaintext.length + TAG_LENGTH);
   await beginStep?.("derivingKey");
   const key = await deriveKey(password, salt);

@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { MAX_ARCHIVE_MEGABYTES } from "@/constants/archive";
 import { RuleError } from "@/errors/RuleError";
+import { parseJsonOrNull } from "@/utils/json";
 
 export const ARCHIVE_VERSION = 1;
 export const SALT_LENGTH = 16;
@@ -33,14 +34,6 @@ const randomValuesSchema = z.object({
   salt: createBytesSchema(SALT_LENGTH),
   nonce: createBytesSchema(NONCE_LENGTH),
 });
-
-function parseJsonOrNull(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
 
 export function assertArchiveSize(byteCount) {
   if (byteCount === 0) throw new RuleError("ARCHIVE_EMPTY", "archive has 0 bytes");

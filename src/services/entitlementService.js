@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { FREE_ENTITLEMENT } from "@/constants/products";
-import { runExclusiveTask } from "@/services/taskQueue";
+import { runExclusiveTask } from "@/utils/taskQueue";
 
 const STORAGE_KEY = "entitlement";
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
@@ -15,7 +15,7 @@ const cachedEntitlementSchema = z.object({
 });
 
 /**
- * The store's last answer is trusted for seven days, and not at all if `checkedAt` is later than
+ * The store's last response is trusted for seven days, and not at all if `checkedAt` is later than
  * `now`. `expiresAt` plays no part: a subscription may have renewed or be in its grace period.
  */
 export function hasPaidAccess(entitlement, now) {
@@ -36,7 +36,7 @@ async function readCachedEntitlement(storage) {
 export function createEntitlementService({ storage, billing, clock }) {
   const listeners = new Set();
   let entitlement = UNCHECKED_ENTITLEMENT;
-  // Orders the store's answers, so that a slow check cannot overwrite a later answer.
+  // Orders the store's responses, so that a slow check cannot overwrite a later response.
   let lastSequence = 0;
   let appliedSequence = 0;
 
@@ -50,10 +50,10 @@ export function createEntitlementService({ storage, billing, clock }) {
     listeners.forEach((listener) => listener(entitlement));
   }
 
-  async function saveAnswer(answer, sequence) {
+  async function saveResponse(response, sequence) {
     if (sequence < appliedSequence) return entitlement;
     appliedSequence = sequence;
-    setEntitlement({ ...answer, checkedAt: clock.getNow().toISOString() });
+    setEntitlement({ ...response, checkedAt: clock.getNow().toISOString() });
     const writeCache = () => storage.setItem(STORAGE_KEY, JSON.stringify(entitlement));
     // A failed write must not fail a paid purchase. The next check writes the cache again.
     await runExclusiveTask(storage, writeCache).catch(() => {});
@@ -61,8 +61,6 @@ export function createEntitlementService({ storage, billing, clock }) {
   }
 
   return {
-    getEntitlement: () => entitlement,
-
     isPro: () => hasPaidAccess(entitlement, clock.getNow()),
 
     /** Reads the cache without asking the store. A missing or damaged cache is the free plan. */
@@ -76,7 +74,7 @@ export function createEntitlementService({ storage, billing, clock }) {
     async refreshEntitlement() {
       const sequence = getNextSequence();
       try {
-        return await saveAnswer(await billing.getEntitlement(), sequence);
+        return await saveResponse(await billing.getEntitlement(), sequence);
       } catch (error) {
         if (error.code !== "STORE_UNREACHABLE") throw error;
         return entitlement;
@@ -84,14 +82,14 @@ export function createEntitlementService({ storage, billing, clock }) {
     },
 
     async purchaseProduct(productId) {
-      const answer = await billing.purchase(productId);
-      return saveAnswer(answer, getNextSequence());
+      const response = await billing.purchase(productId);
+      return saveResponse(response, getNextSequence());
     },
 
     /** Resolves to an entitlement with `isPro` false when there is nothing to restore. */
     async restorePurchases() {
-      const answer = await billing.restore();
-      return saveAnswer(answer, getNextSequence());
+      const response = await billing.restore();
+      return saveResponse(response, getNextSequence());
     },
 
     subscribe(listener) {

@@ -7,16 +7,13 @@ import { updateFreezer } from "@/services/freezerService";
 import { createFakeBilling, SLOW_STORE_DELAY_MS } from "../../dev/fakeBilling";
 import { createFakeClock } from "../../dev/fakeClock";
 import { createTestFreezer, createTestSample } from "../../test/factories";
+import { createMemoryStorage } from "../../test/memoryStorage";
 import { createTestContext, TEST_START_TIME } from "../../test/testContext";
 
 let billing, clock, storage, service;
 
 beforeEach(async () => {
-  const items = new Map();
-  storage = {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, text) => items.set(key, text),
-  };
+  storage = createMemoryStorage();
   clock = createFakeClock(TEST_START_TIME);
   billing = createFakeBilling({ clock });
   await launchService();
@@ -89,13 +86,13 @@ describe("purchase", () => {
   });
 
   test("is not undone by an earlier check that answers later", async () => {
-    const staleAnswer = await billing.getEntitlement();
+    const staleResponse = await billing.getEntitlement();
     let resolveCheck;
     billing.getEntitlement = () => new Promise((resolve) => (resolveCheck = resolve));
     const refresh = service.refreshEntitlement();
     await service.purchaseProduct(PRODUCT_IDS.annual);
 
-    resolveCheck(staleAnswer);
+    resolveCheck(staleResponse);
     await refresh;
 
     expect(service.isPro()).toBe(true);
@@ -174,11 +171,12 @@ describe("cached entitlement", () => {
 
     await launchService();
 
-    expect(service.getEntitlement().isPro).toBe(false);
+    expect(service.isPro()).toBe(false);
   });
 
-  test("is not revoked by its expiry date alone", () => {
-    const entitlement = { ...service.getEntitlement(), expiresAt: "2027-01-01T00:00:00.000Z" };
+  test("is not revoked by its expiry date alone", async () => {
+    const cached = await service.refreshEntitlement();
+    const entitlement = { ...cached, expiresAt: "2027-01-01T00:00:00.000Z" };
 
     expect(hasPaidAccess(entitlement, clock.getNow())).toBe(true);
   });

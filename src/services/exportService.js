@@ -25,7 +25,7 @@ export async function exportArchive(context, { password, getRandomBytes, onStep,
     encodeSnapshot(executor, { exportedAt, task }),
   );
   const bytes = await encryptArchive({
-    payload: bodyBytes,
+    plaintext: bodyBytes,
     password,
     salt: await getRandomBytes(SALT_LENGTH),
     nonce: await getRandomBytes(NONCE_LENGTH),

@@ -1,11 +1,12 @@
 import { assertFound, RuleError } from "@/errors/RuleError";
 import { findAliquotsByBoxes } from "@/repositories/aliquotRepository";
 import { findBoxById } from "@/repositories/containerRepository";
-import { findRecordById, insertRecords, updateRecords } from "@/repositories/recordRepository";
+import { insertRecords, updateRecords } from "@/repositories/recordRepository";
 import { ALIQUOTS, SAMPLES } from "@/repositories/tables";
 import { requireFreePositions } from "@/services/aliquotRules";
 import { assertBarcodeAvailable } from "@/services/barcodeService";
 import { insertCustodyEvents } from "@/services/custodyEvents";
+import { requireSample } from "@/services/sampleService";
 import { getTimestamp } from "@/services/serviceContext";
 import { listEmptyCells } from "@/utils/cell";
 import { formatCellPath } from "@/utils/path";
@@ -20,8 +21,7 @@ async function applyIntake(transaction, context, { sampleId, boxId, cells, ...in
     });
   }
   await assertBarcodeAvailable(transaction, fields.barcode);
-  const sample = await findRecordById(transaction, SAMPLES, sampleId);
-  assertFound(sample, "sample", sampleId);
+  const sample = await requireSample(transaction, sampleId);
   const positions = cells.map(({ row, col }) => ({ boxId, row, col }));
   const targets = await requireFreePositions(transaction, positions);
 

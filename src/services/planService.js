@@ -1,5 +1,5 @@
 import { RuleError } from "@/errors/RuleError";
-import { countLimitedRecords } from "@/repositories/recordRepository";
+import { countLimitedRecords } from "@/repositories/inventoryRepository";
 import { findBlockingLimit } from "@/utils/plan";
 
 export function getRecordCounts(context) {

@@ -1,7 +1,7 @@
 import { addDays, max, min, set } from "date-fns";
 
 /** iOS keeps 64 pending notifications and silently drops the rest. */
-export const MAX_PENDING_REMINDERS = 60;
+const MAX_PENDING_REMINDERS = 60;
 
 // An occurrence is `{ date, kind, aliquotId }`: one reason to notify about one aliquot.
 
@@ -70,6 +70,6 @@ export function planReminders({ aliquots, isPro, reminderHour, now }) {
   ];
   return groupByTime(occurrences.filter(({ date }) => date > now))
     .map(mergeOccurrences)
-    .sort((a, b) => a.date - b.date)
+    .sort((first, second) => first.date - second.date)
     .slice(0, MAX_PENDING_REMINDERS);
 }

@@ -1,6 +1,6 @@
 import { findCheckedOutAliquots } from "@/repositories/aliquotRepository";
 import { planReminders } from "@/services/reminderPlanner";
-import { runExclusiveTask } from "@/services/taskQueue";
+import { runExclusiveTask } from "@/utils/taskQueue";
 
 /** SQLite reads a negative LIMIT as unlimited. */
 const ALL_ROWS = { limit: -1, offset: 0 };

@@ -24,7 +24,7 @@ import { sampleSchema } from "@/validation/recordSchemas";
 
 const RECENT_PROJECT_COUNT = 4;
 
-async function requireSample(executor, sampleId) {
+export async function requireSample(executor, sampleId) {
   return assertFound(await findRecordById(executor, SAMPLES, sampleId), "sample", sampleId);
 }
 

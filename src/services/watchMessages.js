@@ -1,6 +1,7 @@
 import { z } from "zod";
 
 import { MAX_BARCODE_LENGTH } from "@/constants/limits";
+import { parseJsonOrNull } from "@/utils/json";
 
 // The message format is specified in docs/watch.md.
 
@@ -21,17 +22,9 @@ const actionSchema = envelopeSchema
   })
   .refine(({ aliquotId, barcode }) => Boolean(aliquotId) !== Boolean(barcode));
 
-function parseJson(text) {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return null;
-  }
-}
-
 /** `action` is null for a malformed `payload`; `actionId` is null if even the id is unreadable. */
 export function parseActionMessage(payload) {
-  const message = parseJson(payload);
+  const message = parseJsonOrNull(payload);
   return {
     actionId: envelopeSchema.safeParse(message).data?.id ?? null,
     action: actionSchema.safeParse(message).data ?? null,

@@ -1,14 +1,13 @@
+import { REQUIRED_STATUSES } from "@/constants/inventory";
 import { findAliquotsByIds } from "@/repositories/aliquotRepository";
 import { findBarcodeOwner } from "@/repositories/barcodeRepository";
-import { hasEvent, hasStateChangeAfter } from "@/repositories/watchRepository";
+import { hasEvent, hasStateChangeAfter } from "@/repositories/eventRepository";
 import { applyCheckout, applyReturn } from "@/services/custodyService";
-import { runExclusiveTask } from "@/services/taskQueue";
 import { buildResultMessage, parseActionMessage } from "@/services/watchMessages";
 import { buildSnapshotMessage } from "@/services/watchSnapshot";
 import { getBarcodeKey } from "@/utils/barcode";
 import { formatAliquotName } from "@/utils/path";
-
-const REQUIRED_STATUS = { checkout: "in", return: "out" };
+import { runExclusiveTask } from "@/utils/taskQueue";
 
 async function findTargetAliquot(executor, { aliquotId, barcode }) {
   const id = aliquotId ?? (await findBarcodeOwner(executor, getBarcodeKey(barcode)))?.id;
@@ -19,7 +18,7 @@ async function findTargetAliquot(executor, { aliquotId, barcode }) {
 async function getRejectionReason(executor, action, aliquot) {
   if (!aliquot) return "NOT_FOUND";
   const isStale =
-    aliquot.status !== REQUIRED_STATUS[action.type] ||
+    aliquot.status !== REQUIRED_STATUSES[action.type] ||
     (await hasStateChangeAfter(executor, aliquot.id, new Date(action.at).toISOString()));
   return isStale ? "STATE_CHANGED" : null;
 }

@@ -1,9 +1,9 @@
 import {
+  countCheckedOutAliquots,
   findAliquotsByBoxes,
   findCheckedOutAliquots,
   findRecentAliquots,
 } from "@/repositories/aliquotRepository";
-import { countCheckedOutAliquots } from "@/repositories/watchRepository";
 import { WATCH_MESSAGE_VERSION } from "@/services/watchMessages";
 import { formatCellLabel } from "@/utils/cell";
 import { formatAliquotName, formatBoxPath } from "@/utils/path";

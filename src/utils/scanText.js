@@ -1,7 +1,6 @@
+import { REQUIRED_STATUSES } from "@/constants/inventory";
 import { describeCheckout } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
-
-const REQUIRED_STATUSES = { checkout: "in", return: "out" };
 
 /** Returns why a scanned code cannot take the action of `mode`, or null if it can. */
 export function describeScanRefusal(mode, { ownerKind, aliquot }, now) {

@@ -27,7 +27,7 @@ export function parseVolume(text, decimalSeparator) {
   return volume;
 }
 
-export function roundVolume(volume) {
+function roundVolume(volume) {
   return Number(volume.toFixed(MAX_VOLUME_DECIMALS));
 }
 

@@ -11,16 +11,10 @@ import { createFakeHaptics } from "../../dev/fakeHaptics";
 import { createFakeNotifications } from "../../dev/fakeNotifications";
 import { createFakeToast } from "../../dev/fakeToast";
 import { createFakeWatch } from "../../dev/fakeWatch";
+import { createTestAliquot, createTestBox, createTestSample } from "../factories";
+import { createMemoryStorage } from "../memoryStorage";
 import { createNodeSqlite } from "../nodeSqlite";
 import { createTestContext } from "../testContext";
-
-function createMemoryStorage() {
-  const items = new Map();
-  return {
-    getItem: async (key) => items.get(key) ?? null,
-    setItem: async (key, text) => void items.set(key, text),
-  };
-}
 
 /** Every opening shares one in-memory database, which outlives the app as a file does. */
 async function createSharedSqlite() {
@@ -50,4 +44,20 @@ export async function createTestDevice({ isPro = false, deviceType = "phone" } =
     watch: createFakeWatch({ clock }),
   };
   return { adapters, context: await createTestContext({ sqlite, clock }) };
+}
+
+/**
+ * A device with one box of one sample. `statuses` are those of its aliquots, which sit in A1, A2
+ * and so on, with the barcodes V1, V2 and so on.
+ */
+export async function createStockedDevice(statuses, deviceOptions) {
+  const device = await createTestDevice(deviceOptions);
+  const box = await createTestBox(device.context, { rows: 3, cols: 4, barcode: "BOX-1" });
+  const sample = await createTestSample(device.context, { project: "P-12", barcode: "LOT-7" });
+  const aliquots = [];
+  for (const [index, status] of statuses.entries()) {
+    const fields = { box, sample, status, cell: `A${index + 1}`, barcode: `V${index + 1}` };
+    aliquots.push(await createTestAliquot(device.context, fields));
+  }
+  return { ...device, box, sample, aliquots };
 }

@@ -5,15 +5,13 @@ import { useAdapters } from "@/contexts/AdaptersContext";
 import { handleInventoryWrite, INVENTORY_KEY } from "@/hooks/queries/queryClient";
 import { useDatabaseStore } from "@/hooks/store/databaseStore";
 import { useEntitlementStore } from "@/hooks/store/entitlementStore";
-import { hasPaidAccess } from "@/services/entitlementService";
 import { createServiceContext } from "@/services/serviceContext";
 
 export function useServiceContext() {
   const adapters = useAdapters();
   const database = useDatabaseStore((state) => state.database);
   return useMemo(() => {
-    const isPro = () =>
-      hasPaidAccess(useEntitlementStore.getState().entitlement, adapters.clock.getNow());
+    const isPro = () => useEntitlementStore.getState().entitlementService.isPro();
     return createServiceContext({ database, adapters, isPro });
   }, [adapters, database]);
 }
