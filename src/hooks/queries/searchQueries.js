@@ -1,10 +1,11 @@
 import { keepPreviousData } from "@tanstack/react-query";
 
+import { rethrowAfterDamageCheck } from "@/hooks/queries/queryClient";
 import { usePagedServiceQuery, useServiceContext } from "@/hooks/queries/serviceHooks";
 import { lookUpBarcode } from "@/services/barcodeService";
 import { searchInventory } from "@/services/searchService";
 
-/** Each text and status has its own query key, so a slow answer never replaces a newer one. */
+/** Each text and status has its own query key, so a slow result never replaces a newer one. */
 export function useInventorySearch({ text, status }, { isEnabled }) {
   return usePagedServiceQuery(
     "search",
@@ -16,5 +17,5 @@ export function useInventorySearch({ text, status }, { isEnabled }) {
 
 export function useLookUpBarcode() {
   const context = useServiceContext();
-  return (text) => lookUpBarcode(context, { text });
+  return (text) => lookUpBarcode(context, { text }).catch(rethrowAfterDamageCheck);
 }

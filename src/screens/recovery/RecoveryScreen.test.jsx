@@ -1,5 +1,4 @@
 import { readFileSync, writeFileSync } from "node:fs";
-
 import { screen } from "@testing-library/react-native";
 
 import {
@@ -15,7 +14,7 @@ import {
   installStorageFaults,
 } from "../../../test/app/storageFaults";
 import { createTestDevice } from "../../../test/app/testDevice";
-import { getControl, launchApp, pressControl, pressTab } from "../../../test/app/user";
+import { getControl, launchApp, pressControl, pressTab, scanCode } from "../../../test/app/user";
 import { createTestAliquot } from "../../../test/factories";
 import { createNodeSqlite } from "../../../test/nodeSqlite";
 import { executeSql, registerDatabasePath } from "../../../test/storage/databaseFiles";
@@ -111,6 +110,16 @@ describe("damage that is found while the app runs", () => {
     faults.clearFault();
     await pressControl("Try again");
     expect(getControl(/^ULT-1, /)).toBeOnTheScreen();
+  });
+
+  test("leads from a scan to the recovery screen", async () => {
+    const { adapters, faults } = await launchWithStorageFaults();
+    await pressTab("Scan");
+    faults.failStatements(/FROM barcode_owners/, DAMAGE_MESSAGE);
+
+    await scanCode(adapters, "AB1");
+
+    expect(screen.getByText(DAMAGED_TITLE)).toBeOnTheScreen();
   });
 
   test("leads from an export to the recovery screen", async () => {
