@@ -12,6 +12,11 @@ export function joinDetails(...values) {
   return values.filter(Boolean).join(" · ");
 }
 
+/** Joins the present values into a screen-reader label. */
+export function joinLabelParts(...values) {
+  return values.filter(Boolean).join(", ");
+}
+
 export function formatAliquotTitle({ sampleName, number }) {
   return getText("aliquot.title", { sampleName, number });
 }

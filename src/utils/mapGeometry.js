@@ -3,7 +3,7 @@
 
 const MAX_UNZOOMED_DIMENSION = 10;
 const MAX_PITCH = 64;
-const COMFORTABLE_PITCH = 36;
+const MIN_TOUCH_PITCH = 36;
 const MAX_SCALE = 1.3;
 // A flat box, such as 2 × 24, would otherwise be zoomed in a viewport lower than one cell.
 const MIN_ZOOMED_ROW_COUNT = 3;
@@ -12,8 +12,8 @@ const MIN_ZOOMED_ROW_COUNT = 3;
 export function buildMapGeometry({ rows, cols }, maxWidth, maxHeight) {
   const isLarge = Math.max(rows, cols) > MAX_UNZOOMED_DIMENSION;
   const fittedPitch = Math.min(MAX_PITCH, maxWidth / cols, isLarge ? maxHeight / rows : Infinity);
-  const isZoomable = isLarge && fittedPitch < COMFORTABLE_PITCH;
-  const pitch = isZoomable ? COMFORTABLE_PITCH : fittedPitch;
+  const isZoomable = isLarge && fittedPitch < MIN_TOUCH_PITCH;
+  const pitch = isZoomable ? MIN_TOUCH_PITCH : fittedPitch;
   const maxScale = isZoomable ? MAX_SCALE : 1;
   return {
     rows,

@@ -19,6 +19,11 @@ export function formatCellPath(position) {
   return `${formatBoxPath(position)}${SEPARATOR}${formatCellLabel(position)}`;
 }
 
+/** Returns "Plasma 2026 / B3". */
+export function formatShortCellPath(position) {
+  return `${position.boxName}${SEPARATOR}${formatCellLabel(position)}`;
+}
+
 /** The path in a box's or rack's move event, where the slot may be all that changes. */
 export function formatCellPathWithSlot(position) {
   const boxName = `${position.boxName} (slot ${position.slotIndex + 1})`;

@@ -8,7 +8,7 @@ function getDistanceToInterval(position, start, length) {
 
 /**
  * True if the code with `bounds` lies at the center of a camera view of `viewSize`. The tolerance
- * grows with the code, so one vial held close is easy to hit while its small neighbors in a box are
+ * grows with the code, so one aliquot held close is easy to hit while its small neighbors in a box are
  * ignored. A code without bounds is accepted, since some types have none on iOS.
  */
 export function isUnderReticle(bounds, viewSize) {

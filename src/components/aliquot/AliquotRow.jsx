@@ -4,7 +4,7 @@ import { StatusChip } from "@/components/chip/StatusChip";
 import { STATUS_TONES } from "@/constants/theme";
 import { useNow } from "@/hooks/store/clockStore";
 import { formatCellLabel } from "@/utils/cell";
-import { formatAliquotTitle } from "@/utils/displayText";
+import { formatAliquotTitle, joinLabelParts } from "@/utils/displayText";
 import { getDisplayStatus } from "@/utils/dueDate";
 import { getText } from "@/utils/locale";
 import { formatBoxPath } from "@/utils/path";
@@ -25,7 +25,7 @@ export function AliquotRow({ aliquot, title, subtitle, chip, badgeSize, ...rowPr
     <ListRow
       title={shownTitle}
       subtitle={shownSubtitle}
-      label={[shownTitle, shownSubtitle, cellLabel, shownChip?.label].filter(Boolean).join(", ")}
+      label={joinLabelParts(shownTitle, shownSubtitle, cellLabel, shownChip?.label)}
       leading={<CellBadge aliquot={aliquot} size={badgeSize} />}
       trailing={shownChip && <StatusChip {...shownChip} />}
       {...rowProps}

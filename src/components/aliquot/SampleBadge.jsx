@@ -31,7 +31,7 @@ export function SampleBadge({ name, colorIndex, size = 36 }) {
   return <ColoredBadge text={text} fontFamily={FONTS.bold} colorIndex={colorIndex} size={size} />;
 }
 
-/** An aliquot's cell label on its sample's color, or an empty vial if it is consumed. */
+/** An aliquot's cell label on its sample's color, or an icon if it is consumed. */
 export function CellBadge({ aliquot, size = 44 }) {
   const colors = useColors();
   if (aliquot.boxId === null) {

@@ -7,6 +7,7 @@ import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/AppearanceContext";
 import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
+import { joinLabelParts } from "@/utils/displayText";
 
 /**
  * A row with a title and a subtitle between `leading` and `trailing`. `action` is a separate
@@ -17,7 +18,7 @@ export function ListRow({
   titleColor,
   subtitle,
   subtitleColor = "mutedText",
-  label = [title, subtitle].filter(Boolean).join(", "),
+  label = joinLabelParts(title, subtitle),
   leading,
   trailing,
   action,

@@ -7,7 +7,7 @@ import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/AppearanceContext";
 import { useNow } from "@/hooks/store/clockStore";
-import { formatClockTime, formatDateTime } from "@/utils/displayText";
+import { formatClockTime, formatDateTime, joinLabelParts } from "@/utils/displayText";
 import { listEventDetails } from "@/utils/eventText";
 import { getText } from "@/utils/locale";
 
@@ -30,10 +30,13 @@ export function EventCard({ event, isInLog = false, ...cardProps }) {
   const time = isInLog ? formatClockTime(event.at) : formatDateTime(event.at, now);
   const aliquotName = isInLog && (event.aliquotName ?? getText("event.unnamedAliquot"));
   const details = listEventDetails(event);
-  const label = [title, aliquotName, event.isDeleted && getText("event.deletedMark"), time]
-    .concat(details.map((detail) => `${detail.label} ${detail.value}`))
-    .filter(Boolean)
-    .join(", ");
+  const label = joinLabelParts(
+    title,
+    aliquotName,
+    event.isDeleted && getText("event.deletedMark"),
+    time,
+    ...details.map((detail) => `${detail.label} ${detail.value}`),
+  );
   return (
     <SurfaceCard accessible aria-label={label} style={styles.card} {...cardProps}>
       <View style={[styles.stripe, { backgroundColor: colors[tone] }]} />

@@ -9,7 +9,7 @@ import { SearchField } from "@/components/input/SearchField";
 import { BoxRow } from "@/components/storage/BoxRow";
 import { SPACING } from "@/constants/theme";
 import { useBoxes, useRecentBoxes } from "@/hooks/queries/boxQueries";
-import { formatSlotPath } from "@/utils/displayText";
+import { formatSlotPath, joinLabelParts } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 import { countFreeCells } from "@/utils/occupancy";
 import { formatBoxPath } from "@/utils/path";
@@ -49,7 +49,7 @@ export function BoxChooser({ requiredCount, onChoose }) {
       <BoxRow
         box={box}
         subtitle={formatSlotPath(box)}
-        label={[box.name, formatSlotPath(box), freeText].join(", ")}
+        label={joinLabelParts(box.name, formatSlotPath(box), freeText)}
         trailing={
           <StatusChip tone={freeCount >= requiredCount ? "success" : "neutral"} label={freeText} />
         }

@@ -9,7 +9,7 @@ import { FillSummary } from "@/components/storage/FillSummary";
 import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
 import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
-import { formatTemperature, joinDetails } from "@/utils/displayText";
+import { formatTemperature, joinDetails, joinLabelParts } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 import { getFillPercent } from "@/utils/occupancy";
 
@@ -30,9 +30,13 @@ export function FreezerCard({ freezer, hasIcon, ...cardProps }) {
     getText("count.racks", { count: freezer.rackCount }),
   );
   const temperature = formatTemperature(freezer.tempC);
-  const label = [freezer.name, temperature, details, fillText, describeCustodyCounts(freezer)]
-    .filter(Boolean)
-    .join(", ");
+  const label = joinLabelParts(
+    freezer.name,
+    temperature,
+    details,
+    fillText,
+    describeCustodyCounts(freezer),
+  );
   return (
     <SurfaceCard label={label} {...cardProps}>
       <View style={hasLargeText ? styles.stackedHeading : styles.heading}>

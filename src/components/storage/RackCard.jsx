@@ -5,7 +5,7 @@ import { CustodyChips, describeCustodyCounts } from "@/components/chip/CustodyCh
 import { AppText } from "@/components/text/AppText";
 import { SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/AppearanceContext";
-import { joinDetails } from "@/utils/displayText";
+import { joinDetails, joinLabelParts } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 import { getFillPercent } from "@/utils/occupancy";
 
@@ -29,7 +29,7 @@ export function RackCard({ rack, onPress }) {
     getText("count.boxes", { count: rack.boxes.length }),
     getText("count.slots", { count: rack.slotCount }),
   );
-  const label = [rack.name, details, describeCustodyCounts(rack)].filter(Boolean).join(", ");
+  const label = joinLabelParts(rack.name, details, describeCustodyCounts(rack));
   return (
     <SurfaceCard label={label} onPress={onPress} style={styles.card}>
       <View style={styles.heading}>

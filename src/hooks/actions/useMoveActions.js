@@ -4,6 +4,7 @@ import { openSheet, showDialog } from "@/hooks/store/overlayStore";
 import { formatCellLabel, isSameCell } from "@/utils/cell";
 import { describeAliquots, formatAliquotTitle } from "@/utils/displayText";
 import { getErrorText, getText } from "@/utils/locale";
+import { formatShortCellPath } from "@/utils/path";
 
 function buildMove(aliquot, { boxId, row, col }) {
   return { aliquotId: aliquot.id, boxId, row, col };
@@ -11,8 +12,7 @@ function buildMove(aliquot, { boxId, row, col }) {
 
 /** Names the cell of `aliquot`, with its box if `other` is in another one. */
 function describeSwapCell(aliquot, other) {
-  const cellLabel = formatCellLabel(aliquot);
-  return aliquot.boxId === other.boxId ? cellLabel : `${aliquot.boxName} / ${cellLabel}`;
+  return aliquot.boxId === other.boxId ? formatCellLabel(aliquot) : formatShortCellPath(aliquot);
 }
 
 function confirmSwap(aliquot, occupant) {

@@ -1,12 +1,12 @@
 import { useEffect, useState } from "react";
 
-const TYPING_PAUSE_MS = 120;
+const DEBOUNCE_DELAY_MS = 120;
 
 /** Follows `value` once it stops changing, so fast typing does not queue a query for each key. */
 export function useDebouncedValue(value) {
   const [debouncedValue, setDebouncedValue] = useState(value);
   useEffect(() => {
-    const timeoutId = setTimeout(() => setDebouncedValue(value), TYPING_PAUSE_MS);
+    const timeoutId = setTimeout(() => setDebouncedValue(value), DEBOUNCE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [value]);
   return debouncedValue;

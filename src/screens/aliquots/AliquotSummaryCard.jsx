@@ -10,7 +10,6 @@ import { SPACING, STATUS_TONES } from "@/constants/theme";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useBox } from "@/hooks/queries/boxQueries";
 import { useNow } from "@/hooks/store/clockStore";
-import { formatCellLabel } from "@/utils/cell";
 import {
   describeCheckout,
   formatDateTime,
@@ -21,7 +20,7 @@ import {
 } from "@/utils/displayText";
 import { getDisplayStatus } from "@/utils/dueDate";
 import { getText } from "@/utils/locale";
-import { formatCellPath } from "@/utils/path";
+import { formatCellPath, formatShortCellPath } from "@/utils/path";
 
 const STATUS_ICONS = {
   in: "snowflake",
@@ -48,7 +47,7 @@ function LocationRow({ aliquot }) {
         box={box ?? {}}
         thumbnailSize={52}
         selected={box?.aliquots.filter(({ id }) => id === aliquot.id)}
-        title={`${aliquot.boxName} / ${formatCellLabel(aliquot)}`}
+        title={formatShortCellPath(aliquot)}
         subtitle={formatSlotPath(aliquot)}
         label={getText("aliquot.showOnMap", { path: formatCellPath(aliquot) })}
         hasChevron

@@ -76,7 +76,7 @@ export function IntakeForm({ boxId, cell, sampleId = null, barcode = "" }) {
   async function saveAliquots(values) {
     if (cells.length < values.count) {
       throw new RuleError(
-        "NOT_ENOUGH_ROOM",
+        "NOT_ENOUGH_CELLS",
         `count ${values.count} exceeds ${cells.length} cells`,
         {
           field: "count",

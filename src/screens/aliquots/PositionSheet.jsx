@@ -105,7 +105,7 @@ export function PositionSheet({
   const startCell = parseCellLabel(cellText);
   const cellErrorText = box && cellText.trim() !== "" ? describeCellError(startCell) : null;
   const cells = box && !cellErrorText ? planPlacement(box, { count, startCell, ...options }) : [];
-  const lacksRoom = Boolean(box) && !cellErrorText && cells.length < count;
+  const hasTooFewCells = Boolean(box) && !cellErrorText && cells.length < count;
 
   function changeCellText(text) {
     setCellText(text);
@@ -156,7 +156,7 @@ export function PositionSheet({
         aliquots.length > 0 ? describeAliquots(aliquots) : getText("count.vials", { count })
       }
       errorText={
-        errorText ?? (lacksRoom && getText("errors.NOT_ENOUGH_ROOM", { count: cells.length }))
+        errorText ?? (hasTooFewCells && getText("errors.NOT_ENOUGH_CELLS", { count: cells.length }))
       }
       buttons={box && confirmButton}
     >

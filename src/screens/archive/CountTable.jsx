@@ -5,6 +5,7 @@ import { AppText } from "@/components/text/AppText";
 import { COLLECTION_NAMES } from "@/constants/archive";
 import { SPACING } from "@/constants/theme";
 import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
+import { joinLabelParts } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 
 function TableRow({ heading, values, label, ...textProps }) {
@@ -30,8 +31,9 @@ export function CountTable({ columns }) {
       {COLLECTION_NAMES.map((name) => {
         const heading = getText(`collection.${name}`);
         const values = columns.map(({ counts }) => counts[name].toLocaleString("en"));
-        const label = [heading, ...values.map((value, index) => `${titles[index]} ${value}`)].join(
-          ", ",
+        const label = joinLabelParts(
+          heading,
+          ...values.map((value, index) => `${titles[index]} ${value}`),
         );
         return <TableRow key={name} heading={heading} values={values} label={label} />;
       })}

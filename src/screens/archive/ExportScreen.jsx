@@ -10,11 +10,12 @@ import { AppText } from "@/components/text/AppText";
 import { MIN_PASSWORD_LENGTH } from "@/constants/archive";
 import { useArchiveTask } from "@/hooks/actions/useArchiveTask";
 import { useFeedback } from "@/hooks/actions/useFeedback";
+import { useInlineError } from "@/hooks/actions/useInlineError";
 import { useValidatedForm } from "@/hooks/form/useValidatedForm";
 import { useExport } from "@/hooks/queries/archiveQueries";
 import { ArchiveProgress } from "@/screens/archive/ArchiveProgress";
 import { CountTable } from "@/screens/archive/CountTable";
-import { getErrorText, getText } from "@/utils/locale";
+import { getText } from "@/utils/locale";
 import { exportPasswordSchema } from "@/validation/passwordSchema";
 
 const EXPORT_STEPS = ["reading", "derivingKey", "encrypting"];
@@ -24,17 +25,14 @@ export function ExportScreen({ navigation }) {
   const task = useArchiveTask();
   const { createArchive, shareArchive } = useExport();
   const [archive, setArchive] = useState(null);
-  const [shareErrorText, setShareErrorText] = useState(null);
+  const shareError = useInlineError();
   const form = useValidatedForm(exportPasswordSchema, { password: "", confirmation: "" });
   const title = getText("export.title");
 
   // A failed write keeps the archive in memory, so another attempt derives no second key.
   function openShareSheet(createdArchive) {
-    setShareErrorText(null);
-    return shareArchive(createdArchive).catch((error) => {
-      setShareErrorText(getErrorText(error));
-      feedback.signalRefusal(getErrorText(error));
-    });
+    shareError.clearError();
+    return shareArchive(createdArchive).catch(shareError.showError);
   }
 
   const submitForm = form.createSubmitHandler(async ({ password }) => {
@@ -50,7 +48,7 @@ export function ExportScreen({ navigation }) {
     return (
       <FormScreenFrame
         title={title}
-        errorText={shareErrorText}
+        errorText={shareError.errorText}
         buttons={[
           <AppButton
             key="share"

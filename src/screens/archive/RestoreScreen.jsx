@@ -9,26 +9,20 @@ import { PasswordField } from "@/components/input/PasswordField";
 import { FormScreenFrame } from "@/components/layout/FormScreenFrame";
 import { FieldCard } from "@/components/layout/RecordFormScreen";
 import { useArchiveTask } from "@/hooks/actions/useArchiveTask";
-import { useFeedback } from "@/hooks/actions/useFeedback";
+import { useInlineError } from "@/hooks/actions/useInlineError";
 import { useValidatedForm } from "@/hooks/form/useValidatedForm";
 import { useRestore } from "@/hooks/queries/archiveQueries";
 import { ArchiveProgress } from "@/screens/archive/ArchiveProgress";
 import { RestorePreview } from "@/screens/archive/RestorePreview";
-import { getErrorText, getText } from "@/utils/locale";
+import { getText } from "@/utils/locale";
 import { passwordFormSchema } from "@/validation/formSchemas";
 
 const RESTORE_STEPS = ["derivingKey", "decrypting", "validating"];
 
 function FileStep({ onPicked }) {
-  const feedback = useFeedback();
   const { pickArchive } = useRestore();
-  const [errorText, setErrorText] = useState(null);
-
-  const pickFile = () =>
-    pickArchive().then(onPicked, (error) => {
-      setErrorText(getErrorText(error));
-      feedback.signalRefusal(getErrorText(error));
-    });
+  const { errorText, showError } = useInlineError();
+  const pickFile = () => pickArchive().then(onPicked, showError);
 
   return (
     <FormScreenFrame

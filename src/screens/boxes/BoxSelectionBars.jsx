@@ -1,6 +1,6 @@
+import { SelectionHeaderBar } from "@/components/aliquot/SelectionHeaderBar";
 import { AppButton } from "@/components/button/AppButton";
 import { ActionBar } from "@/components/layout/ActionBar";
-import { HeaderBar } from "@/components/layout/HeaderBar";
 import { useAliquotActions } from "@/hooks/actions/useAliquotActions";
 import { useFeedback } from "@/hooks/actions/useFeedback";
 import { useMoveActions } from "@/hooks/actions/useMoveActions";
@@ -25,27 +25,17 @@ export function SelectionHeader({ box, selected, selection }) {
     },
   ];
   return (
-    <HeaderBar
+    <SelectionHeaderBar
       title={title}
       subtitle={box.name}
-      leadingAction={{
-        icon: "close",
-        label: getText("selection.end"),
-        onPress: selection.endSelection,
+      selection={selection}
+      selectableAliquots={box.aliquots}
+      menuAction={{
+        icon: "dots-vertical",
+        label: getText("selection.more"),
+        isDisabled: selected.length === 0,
+        onPress: () => openSheet("menu", { title, items: menuItems }),
       }}
-      actions={[
-        {
-          icon: "select-all",
-          label: getText("selection.all"),
-          onPress: () => selection.toggleAliquots(box.aliquots),
-        },
-        {
-          icon: "dots-vertical",
-          label: getText("selection.more"),
-          isDisabled: selected.length === 0,
-          onPress: () => openSheet("menu", { title, items: menuItems }),
-        },
-      ]}
     />
   );
 }

@@ -15,7 +15,7 @@ import { useSheetAction } from "@/hooks/actions/useSheetAction";
 import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 import { useMoveBox } from "@/hooks/queries/boxQueries";
 import { useRacks } from "@/hooks/queries/rackQueries";
-import { formatSlotPath, joinDetails } from "@/utils/displayText";
+import { formatSlotPath, joinDetails, joinLabelParts } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 import { listFreeSlotIndexes } from "@/utils/occupancy";
 
@@ -54,7 +54,7 @@ export function MoveBoxSheet({ box }) {
         isDisabled={freeSlots.length === 0}
         title={rack.name}
         subtitle={subtitle}
-        label={[rack.freezerName, rack.name, subtitle].join(", ")}
+        label={joinLabelParts(rack.freezerName, rack.name, subtitle)}
         hasCheckMark
         onPress={() => setTarget({ rack, slotIndex: freeSlots[0] })}
       />

@@ -27,7 +27,7 @@ import {
 import { getDueGroup } from "@/utils/dueDate";
 import { getText } from "@/utils/locale";
 
-const DESCRIBE_BY_GROUP = {
+const DUE_TEXT_FORMATTERS = {
   overdue: ({ dueAt }, now) => getText("due.late", { duration: formatOverdueDuration(dueAt, now) }),
   today: ({ dueAt }) => formatClockTime(dueAt),
   later: ({ dueAt }, now) => formatWeekdayDate(dueAt, now),
@@ -43,7 +43,7 @@ function DueRow({ aliquot }) {
   return (
     <AliquotRow
       aliquot={aliquot}
-      subtitle={joinDetails(DESCRIBE_BY_GROUP[group](aliquot, now), aliquot.holder)}
+      subtitle={joinDetails(DUE_TEXT_FORMATTERS[group](aliquot, now), aliquot.holder)}
       subtitleColor={group === "overdue" ? "danger" : "mutedText"}
       chip={null}
       isHighlighted={aliquot.id === selectedId}

@@ -20,15 +20,10 @@ import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 import { useCloseWhenDeleted } from "@/hooks/navigation/useCloseWhenDeleted";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useDeleteFreezer, useFreezer } from "@/hooks/queries/freezerQueries";
+import { splitIntoChunks } from "@/utils/chunks";
 import { formatTemperature, joinDetails } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 import { getFillPercent } from "@/utils/occupancy";
-
-function splitIntoShelves(racks, racksPerShelf) {
-  return Array.from({ length: Math.ceil(racks.length / racksPerShelf) }, (_, index) =>
-    racks.slice(index * racksPerShelf, (index + 1) * racksPerShelf),
-  );
-}
 
 function RackShelves({ freezer }) {
   const colors = useColors();
@@ -68,7 +63,7 @@ function RackShelves({ freezer }) {
 
   return (
     <FlashList
-      data={splitIntoShelves(freezer.racks, racksPerShelf)}
+      data={splitIntoChunks(freezer.racks, racksPerShelf)}
       keyExtractor={(racks) => racks[0].id}
       renderItem={renderShelf}
       ListHeaderComponent={header}

@@ -5,6 +5,7 @@ import { RadioMark } from "@/components/input/RadioMark";
 import { AppText } from "@/components/text/AppText";
 import { RADII } from "@/constants/theme";
 import { useColors } from "@/contexts/AppearanceContext";
+import { joinLabelParts } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 
 export function ProductOption({ product, isSelected, onPress }) {
@@ -20,7 +21,7 @@ export function ProductOption({ product, isSelected, onPress }) {
         title={title}
         subtitle={trialNote}
         subtitleColor="success"
-        label={[title, price, trialNote].filter(Boolean).join(", ")}
+        label={joinLabelParts(title, price, trialNote)}
         leading={<RadioMark isChecked={isSelected} />}
         trailing={<AppText variant="bodyStrong">{price}</AppText>}
         onPress={onPress}

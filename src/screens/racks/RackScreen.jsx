@@ -19,7 +19,7 @@ import { useSelectedChildParams } from "@/hooks/navigation/useColumn";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useDeleteRack, useRack } from "@/hooks/queries/rackQueries";
 import { openSheet } from "@/hooks/store/overlayStore";
-import { joinDetails } from "@/utils/displayText";
+import { joinDetails, joinLabelParts } from "@/utils/displayText";
 import { getText } from "@/utils/locale";
 import { countFreeCells } from "@/utils/occupancy";
 
@@ -33,7 +33,7 @@ function BoxCard({ box }) {
   const slot = getText("rack.slot", { slotNumber: box.slotIndex + 1 });
   return (
     <SurfaceCard
-      label={[box.name, slot, details, describeCustodyCounts(box)].filter(Boolean).join(", ")}
+      label={joinLabelParts(box.name, slot, details, describeCustodyCounts(box))}
       isSelected={box.id === selectedId}
       onPress={() => openScreen("Box", { boxId: box.id })}
       style={styles.boxCard}

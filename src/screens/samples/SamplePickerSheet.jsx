@@ -4,7 +4,6 @@ import { StyleSheet, View } from "react-native";
 import { SampleRow } from "@/components/aliquot/SampleRow";
 import { AppButton } from "@/components/button/AppButton";
 import { SectionedList } from "@/components/card/SectionedList";
-import { EmptyListView } from "@/components/feedback/EmptyListView";
 import { QueryView } from "@/components/feedback/QueryView";
 import { SearchField } from "@/components/input/SearchField";
 import { ScreenFrame } from "@/components/layout/ScreenFrame";
@@ -13,6 +12,7 @@ import { SPACING } from "@/constants/theme";
 import { useSheet } from "@/contexts/SheetContext";
 import { useDebouncedValue } from "@/hooks/form/useDebouncedValue";
 import { useSamples } from "@/hooks/queries/sampleQueries";
+import { NoSamplesView } from "@/screens/samples/NoSamplesView";
 import { getText } from "@/utils/locale";
 
 /** Calls `onSelect(sampleId)`, or `onCreate(name)` with the text typed so far. */
@@ -56,15 +56,7 @@ export function SamplePickerSheet({ onSelect, onCreate }) {
                   onPress={() => closeWith(onSelect, sample.id)}
                 />
               )}
-              emptyView={
-                <EmptyListView
-                  icon="test-tube"
-                  title={getText(searchText ? "search.noMatches" : "samples.emptyTitle")}
-                  message={getText(
-                    searchText ? "samples.noMatchesMessage" : "samples.emptyMessage",
-                  )}
-                />
-              }
+              emptyView={<NoSamplesView searchText={searchText} />}
             />
           )}
         </QueryView>

@@ -4,7 +4,6 @@ import { SampleRow } from "@/components/aliquot/SampleRow";
 import { AppButton } from "@/components/button/AppButton";
 import { FLOATING_ACTIONS_CLEARANCE, FloatingActions } from "@/components/button/FloatingActions";
 import { SectionedList } from "@/components/card/SectionedList";
-import { EmptyListView } from "@/components/feedback/EmptyListView";
 import { QueryView } from "@/components/feedback/QueryView";
 import { SearchField } from "@/components/input/SearchField";
 import { ScreenFrame } from "@/components/layout/ScreenFrame";
@@ -16,6 +15,7 @@ import { useSelectedChildParams } from "@/hooks/navigation/useColumn";
 import { useRouteState } from "@/hooks/navigation/useRouteState";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useSamples } from "@/hooks/queries/sampleQueries";
+import { NoSamplesView } from "@/screens/samples/NoSamplesView";
 import { getText } from "@/utils/locale";
 import { buildSortKey } from "@/utils/text";
 
@@ -37,13 +37,9 @@ export function SamplesScreen() {
   };
 
   const emptyView = (
-    <EmptyListView
-      icon="test-tube"
-      title={getText(searchText ? "search.noMatches" : "samples.emptyTitle")}
-      message={getText(searchText ? "samples.noMatchesMessage" : "samples.emptyMessage")}
-    >
+    <NoSamplesView searchText={searchText}>
       <AppButton {...addAction} />
-    </EmptyListView>
+    </NoSamplesView>
   );
 
   return (

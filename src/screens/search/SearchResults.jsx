@@ -57,8 +57,8 @@ export function SearchResults({ aliquots, searchQuery, selection }) {
   const records = { box: matches?.boxes ?? [], sample: matches?.samples ?? [], aliquot: aliquots };
   const aliquotHeading = describeAliquotResults(aliquots, searchQuery);
 
-  const isAnswered = Boolean(searchQuery) && !searchQuery.isPlaceholderData;
-  const announcement = isAnswered ? describeMatches(records, aliquotHeading) : null;
+  const hasResult = Boolean(searchQuery) && !searchQuery.isPlaceholderData;
+  const announcement = hasResult ? describeMatches(records, aliquotHeading) : null;
   useEffect(() => {
     if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
   }, [announcement]);

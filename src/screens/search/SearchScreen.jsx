@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
 
+import { SelectionHeaderBar } from "@/components/aliquot/SelectionHeaderBar";
 import { AppButton } from "@/components/button/AppButton";
 import { ChipGroup } from "@/components/chip/ChipGroup";
 import { ChoiceChip } from "@/components/chip/ChoiceChip";
@@ -39,20 +40,10 @@ function SearchHeader({ selection, selectableAliquots }) {
     );
   }
   return (
-    <HeaderBar
+    <SelectionHeaderBar
       title={getText("selection.count", { count: selection.selectedIds.length })}
-      leadingAction={{
-        icon: "close",
-        label: getText("selection.end"),
-        onPress: selection.endSelection,
-      }}
-      actions={[
-        {
-          icon: "select-all",
-          label: getText("selection.all"),
-          onPress: () => selection.toggleAliquots(selectableAliquots),
-        },
-      ]}
+      selection={selection}
+      selectableAliquots={selectableAliquots}
     />
   );
 }
@@ -81,18 +72,18 @@ function CheckoutBar({ selection }) {
 }
 
 /**
- * Returns the `searchQuery` and the `answerKey` of the answer that it holds. Both are null until the
- * first answer: a loading query keeps its previous one, which after a cleared field is unrelated.
+ * Returns the `searchQuery` and the `resultKey` of the result that it holds. Both are null until the
+ * first result: a loading query keeps its previous one, which after a cleared field is unrelated.
  */
-function useAnsweredSearch({ text, status }) {
+function useSearchResult({ text, status }) {
   const isVisible = useIsScreenVisible();
   const hasCriteria = text !== "" || status !== null;
   const query = useInventorySearch({ text, status }, { isEnabled: hasCriteria && isVisible });
-  const [answerKey, setAnswerKey] = useState(null);
+  const [resultKey, setResultKey] = useState(null);
   const criteriaKey = hasCriteria ? `${text} ${status}` : null;
   const isLoading = hasCriteria && (query.isPending || query.isPlaceholderData);
-  if (!isLoading && answerKey !== criteriaKey) setAnswerKey(criteriaKey);
-  return { searchQuery: answerKey === null ? null : query, answerKey };
+  if (!isLoading && resultKey !== criteriaKey) setResultKey(criteriaKey);
+  return { searchQuery: resultKey === null ? null : query, resultKey };
 }
 
 export function SearchScreen() {
@@ -100,7 +91,7 @@ export function SearchScreen() {
   const [text, setText] = useState("");
   const [status, setStatus] = useState(null);
   const searchText = useDebouncedValue(text).trim();
-  const { searchQuery, answerKey } = useAnsweredSearch({ text: searchText, status });
+  const { searchQuery, resultKey } = useSearchResult({ text: searchText, status });
   const recentQuery = useRecentAliquots();
   const aliquots = (searchQuery ? searchQuery.data?.items : recentQuery.data) ?? [];
 
@@ -126,8 +117,8 @@ export function SearchScreen() {
       <QueryView query={searchQuery ?? recentQuery}>
         {() => (
           <SearchResults
-            // A new answer starts at the top of its own list.
-            key={answerKey}
+            // A new result starts at the top of its own list.
+            key={resultKey}
             aliquots={aliquots}
             searchQuery={searchQuery}
             selection={selection}
