@@ -7,8 +7,9 @@ import { handleDatabaseDamage } from "@/hooks/queries/queryClient";
 import { useOverlayStore } from "@/hooks/store/overlayStore";
 import { SHEETS } from "@/navigation/sheetRegistry";
 
-import { createStockedDevice } from "./app/scanning";
+import { createStockedDevice } from "./app/testDevice";
 import {
+  enableReducedMotion,
   getControl,
   launchApp,
   openBox,
@@ -30,7 +31,7 @@ function isControl(node) {
 }
 
 /** Returns what `control` lacks for a screen reader, or null. */
-function describeFault({ type, props }) {
+function describeViolation({ type, props }) {
   const role = props.role ?? props.accessibilityRole ?? (type === "TextInput" ? "textbox" : null);
   const label = props["aria-label"] ?? props.accessibilityLabel;
   if (!role) return `"${label}" has no role`;
@@ -44,7 +45,7 @@ function reportDamagedDatabase() {
 }
 
 // Each step is the name of a button to press, or a function.
-const TOURS = {
+const SCENARIOS = {
   storage: {
     sheetNames: ["barcodeScan", "menu", "moveBox", "moveRack", "samplePicker", "upgrade"],
     steps: [
@@ -94,26 +95,26 @@ const TOURS = {
 };
 
 describe("every control has a role, a label and its state", () => {
-  test.each(Object.entries(TOURS))("in the %s screens and sheets", async (_, tour) => {
-    const { adapters } = await createStockedDevice(["in", "out"], { isPro: tour.isPro });
+  test.each(Object.entries(SCENARIOS))("in the %s screens and sheets", async (_, scenario) => {
+    const { adapters } = await createStockedDevice(["in", "out"], { isPro: scenario.isPro });
     await launchApp(adapters);
-    const faults = [];
+    const violations = [];
     const openedSheetNames = [];
 
-    for (const step of [() => {}, ...tour.steps]) {
+    for (const step of [() => {}, ...scenario.steps]) {
       await (typeof step === "function" ? step(adapters) : pressControl(step));
       const controls = screen.UNSAFE_root.findAll(isControl);
       expect(controls.length).toBeGreaterThan(0);
-      faults.push(...controls.map(describeFault).filter(Boolean));
+      violations.push(...controls.map(describeViolation).filter(Boolean));
       openedSheetNames.push(...useOverlayStore.getState().sheets.map(({ name }) => name));
     }
 
-    expect([...new Set(faults)]).toEqual([]);
-    expect(openedSheetNames).toEqual(expect.arrayContaining(tour.sheetNames));
+    expect([...new Set(violations)]).toEqual([]);
+    expect(openedSheetNames).toEqual(expect.arrayContaining(scenario.sheetNames));
   });
 
-  test("and the tours open every sheet", () => {
-    const sheetNames = Object.values(TOURS).flatMap((tour) => tour.sheetNames);
+  test("and the scenarios open every sheet", () => {
+    const sheetNames = Object.values(SCENARIOS).flatMap((scenario) => scenario.sheetNames);
 
     expect(sheetNames.sort()).toEqual(Object.keys(SHEETS).sort());
   });
@@ -145,13 +146,9 @@ test("only the topmost sheet is open to the screen reader, and it takes the focu
 });
 
 test("reduced motion turns off the transitions of screens and sheets", async () => {
-  AccessibilityInfo.addEventListener.mockClear();
   await openReturnSheet();
-  const listeners = AccessibilityInfo.addEventListener.mock.calls
-    .filter(([eventName]) => eventName === "reduceMotionChanged")
-    .map(([, listener]) => listener);
 
-  await runAndSettle(() => listeners.forEach((listener) => listener(true)));
+  await enableReducedMotion();
 
   const screens = screen.UNSAFE_root.findAll((node) => node.type === "RNSScreen");
   const animations = screens.map((node) => node.props.stackAnimation).filter(Boolean);

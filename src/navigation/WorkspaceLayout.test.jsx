@@ -2,7 +2,7 @@ import { fireEvent, screen } from "@testing-library/react-native";
 
 import { listCustodyEvents } from "@/services/custodyLogService";
 
-import { createStockedDevice } from "../../test/app/scanning";
+import { createStockedDevice } from "../../test/app/testDevice";
 import {
   getControl,
   launchApp,

@@ -79,7 +79,7 @@ describe("matching", () => {
   });
 
   test.each([
-    ["Sérum Müller", "SERUM muller"],
+    ["Sérum Küvette", "SERUM kuvette"],
     ["Serum", "sérum"],
     ["5 \u00b5M stock", "5 um"],
     ["5 uM stock", "\u03bcm"],
@@ -231,7 +231,7 @@ describe("the next search", () => {
     ]);
   });
 
-  test("no longer finds the old name", async () => {
+  test("does not find the old name", async () => {
     const { freezerId } = await storeAliquot({ name: "Liver" });
 
     await updateFreezer(context, { freezerId, name });

@@ -10,12 +10,13 @@ import {
   advanceTime,
   getControl,
   launchApp,
+  openBox,
   pressControl,
   pressTab,
   runAndSettle,
   typeText,
 } from "../app/user";
-import { createTestFreezer, createTestSample } from "../factories";
+import { createTestBox, createTestFreezer, createTestRack, createTestSample } from "../factories";
 
 const MINUTE_MS = 60_000;
 
@@ -57,6 +58,44 @@ test("acceptance 3: a 31st sample on the free plan is blocked with the Upgrade s
 
   expect(screen.getByText("The free plan holds 30 samples.")).toBeOnTheScreen();
   expect(await getRecordCounts(context)).toMatchObject({ sample: 30 });
+});
+
+describe("at a limit of the free plan", () => {
+  test("Add rack opens the Upgrade sheet", async () => {
+    const { adapters, context } = await createTestDevice();
+    const freezer = await createTestFreezer(context);
+    for (const name of ["A", "B", "C"]) await createTestRack(context, { freezer, name });
+    await launchApp(adapters);
+
+    await pressControl(/^ULT-1, /);
+    await pressControl("Add rack");
+
+    expect(screen.getByText("The free plan holds 3 racks.")).toBeOnTheScreen();
+  });
+
+  test("an empty slot opens the Upgrade sheet", async () => {
+    const { adapters, context } = await createTestDevice();
+    const rack = await createTestRack(context);
+    for (const slotIndex of [0, 1, 2, 3, 4]) await createTestBox(context, { rack, slotIndex });
+    await launchApp(adapters);
+
+    for (const name of [/^ULT-1, /, /^Rack B, /, "Add a box in slot 6"]) await pressControl(name);
+
+    expect(screen.getByText("The free plan holds 5 boxes.")).toBeOnTheScreen();
+  });
+
+  test("New sample in intake opens the Upgrade sheet", async () => {
+    const { adapters, context } = await createTestDevice();
+    await createTestBox(context, { rows: 1, cols: 1 });
+    await createSamples(context, 30);
+    await launchApp(adapters);
+    await openBox();
+
+    await pressControl("Add aliquots");
+    await pressControl("New sample");
+
+    expect(screen.getByText("The free plan holds 30 samples.")).toBeOnTheScreen();
+  });
 });
 
 describe("Upgrade sheet", () => {

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createStockedDevice } from "../app/scanning";
+import { createStockedDevice } from "../app/testDevice";
 import { launchApp, pressControl, pressTab, scanCode, typeText } from "../app/user";
 import { createTestAliquot, createTestSample } from "../factories";
 

@@ -1,9 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { addHours } from "date-fns";
 
+import { updateSettings } from "@/hooks/store/settingsStore";
 import { listCustodyEvents } from "@/services/custodyLogService";
 
-import { FULL_DISK_MESSAGE, installStorageFaults } from "../app/storageFaults";
+import { installStorageFaults } from "../app/storageFaults";
 import { createTestDevice } from "../app/testDevice";
 import { launchApp, pressControl, pressTab, runAndSettle, setAppState } from "../app/user";
 import { createTestAliquot } from "../factories";
@@ -37,6 +38,20 @@ test("acceptance 12: an offline watch return appears with its device and origina
   });
 });
 
+test.each([
+  [{ lastHolder: "Bench 4", defaultHolder: "Bench 1" }, "Bench 4"],
+  [{ defaultHolder: "Bench 1" }, "Bench 1"],
+  [{}, null],
+])("a watch check-out with the settings %j has the holder %p", async (settings, holder) => {
+  const { context, aliquotId, wearable } = await launchWithAliquot("in");
+  await runAndSettle(() => updateSettings(settings));
+
+  await runAndSettle(() => wearable.checkOutAliquot({ aliquotId }));
+
+  const { items: events } = await listCustodyEvents(context, { aliquotId });
+  expect(events[0]).toMatchObject({ type: "checkout", holder });
+});
+
 test("shows a toast when a watch action is stale", async () => {
   const { adapters, aliquotId, wearable } = await launchWithAliquot("out");
   wearable.setOffline(true);
@@ -66,7 +81,7 @@ test("holds rejections from the background until the app is in the foreground", 
 
 test("reports a full disk and leaves the action queued on the watch", async () => {
   const { adapters, faults, aliquotId, wearable } = await launchWithAliquot("out");
-  faults.failStatements(/^COMMIT/, FULL_DISK_MESSAGE);
+  faults.fillDisk();
 
   await runAndSettle(() => wearable.returnAliquot({ aliquotId }));
 

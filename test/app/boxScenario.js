@@ -5,29 +5,11 @@ import { listCustodyEvents } from "@/services/custodyLogService";
 import { formatCellLabel } from "@/utils/cell";
 
 import { createTestAliquot, createTestBox, createTestRack, createTestSample } from "../factories";
+import { installStorageFaults } from "./storageFaults";
 import { createTestDevice } from "./testDevice";
 import { advanceTime, getControl, launchApp, openBox, pressControl, runAndSettle } from "./user";
 
 const DOUBLE_TAP_INTERVAL_MS = 120;
-
-/** Returns a function that makes the writes of `adapters.sqlite` fail, or succeed again. */
-export function addDiskFullSwitch(adapters) {
-  const { sqlite } = adapters;
-  let isDiskFull = false;
-  adapters.sqlite = {
-    async openConnection() {
-      const connection = await sqlite.openConnection();
-      const run = (sql, params) =>
-        isDiskFull
-          ? Promise.reject(new Error("database or disk is full"))
-          : connection.run(sql, params);
-      return { ...connection, run };
-    },
-  };
-  return (isFull) => {
-    isDiskFull = isFull;
-  };
-}
 
 /**
  * Creates a paid device with one box and one sample. `cells` maps cell labels to the status of the
@@ -49,7 +31,7 @@ export async function createBoxScenario({ cells = {}, rows = 3, cols = 3 } = {})
     box,
     sample,
     aliquots,
-    setDiskFull: addDiskFullSwitch(adapters),
+    faults: installStorageFaults(adapters),
     /** Returns the stored state of a box, such as `{ A1: "1 in", B3: "2 out" }`. */
     async readCells(boxId = box.id) {
       const stored = (await getBox(context, { boxId })).aliquots;

@@ -1,10 +1,5 @@
 import { act } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 
-import { useDatabaseStore } from "@/hooks/store/databaseStore";
-
-import { createTestAliquot, createTestBox, createTestSample } from "../factories";
-import { createTestDevice } from "./testDevice";
 import { SCANNER_SIZE, waitUntilSettled } from "./user";
 
 const FRAME_DURATION_MS = 33;
@@ -30,34 +25,4 @@ export async function streamFrames({ camera }, frameCount, getCodes) {
     });
   }
   await waitUntilSettled();
-}
-
-/** Keeps every query and transaction of the app waiting. Call the returned function to resume. */
-export function blockDatabase() {
-  let resume;
-  const blocker = new Promise((resolve) => {
-    resume = resolve;
-  });
-  useDatabaseStore.getState().database.runQuery(() => blocker);
-  return resume;
-}
-
-export function getLastAnnouncement() {
-  return AccessibilityInfo.announceForAccessibility.mock.lastCall[0];
-}
-
-/**
- * A device with one box of one sample. `statuses` are those of its aliquots, which sit in A1, A2
- * and so on, with the barcodes V1, V2 and so on.
- */
-export async function createStockedDevice(statuses, deviceOptions) {
-  const device = await createTestDevice(deviceOptions);
-  const box = await createTestBox(device.context, { rows: 3, cols: 4, barcode: "BOX-1" });
-  const sample = await createTestSample(device.context, { project: "P-12", barcode: "LOT-7" });
-  const aliquots = [];
-  for (const [index, status] of statuses.entries()) {
-    const fields = { box, sample, status, cell: `A${index + 1}`, barcode: `V${index + 1}` };
-    aliquots.push(await createTestAliquot(device.context, fields));
-  }
-  return { ...device, box, sample, aliquots };
 }

@@ -1,3 +1,5 @@
+import { useDatabaseStore } from "@/hooks/store/databaseStore";
+
 export const DAMAGE_MESSAGE = "database disk image is malformed";
 export const FULL_DISK_MESSAGE = "database or disk is full";
 
@@ -28,8 +30,22 @@ export function installStorageFaults(adapters) {
     failStatements(pattern, message) {
       fault = { pattern, message };
     },
+    /** Fails every commit as a full disk does. */
+    fillDisk() {
+      fault = { pattern: /^COMMIT/, message: FULL_DISK_MESSAGE };
+    },
     clearFault() {
       fault = null;
     },
   };
+}
+
+/** Keeps every query and transaction of the app waiting. Call the returned function to resume. */
+export function blockDatabase() {
+  let resume;
+  const blocker = new Promise((resolve) => {
+    resume = resolve;
+  });
+  useDatabaseStore.getState().database.runQuery(() => blocker);
+  return resume;
 }

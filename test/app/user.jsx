@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { AppState, Dimensions } from "react-native";
+import { AccessibilityInfo, AppState, Dimensions } from "react-native";
 
 import { App } from "@/App";
 
@@ -50,6 +50,7 @@ export async function launchApp(adapters, { window } = {}) {
   setWindow(window);
   AppState.currentState = "active";
   AppState.addEventListener.mockClear();
+  AccessibilityInfo.addEventListener.mockClear();
   render(<App adapters={adapters} />);
   await advanceTime(SETTLE_STEP_MS);
   await waitUntilSettled();
@@ -61,6 +62,13 @@ export function setAppState(state) {
   const { calls, results } = AppState.addEventListener.mock;
   const listeners = calls.filter((_, index) => results[index].value.remove.mock.calls.length === 0);
   return runAndSettle(() => listeners.forEach(([, listener]) => listener(state)));
+}
+
+export function enableReducedMotion() {
+  const listeners = AccessibilityInfo.addEventListener.mock.calls
+    .filter(([eventName]) => eventName === "reduceMotionChanged")
+    .map(([, listener]) => listener);
+  return runAndSettle(() => listeners.forEach((listener) => listener(true)));
 }
 
 export function getControl(name, role = "button") {
@@ -104,4 +112,8 @@ export async function openBox({
   boxName = "Plasma 2026",
 } = {}) {
   for (const name of [freezerName, rackName, boxName]) await pressControl(new RegExp(`^${name}, `));
+}
+
+export function getLastAnnouncement() {
+  return AccessibilityInfo.announceForAccessibility.mock.lastCall[0];
 }

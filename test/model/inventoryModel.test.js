@@ -70,8 +70,8 @@ beforeAll(async () => {
 });
 
 /** Returns the label of the first step that breaks the property, or null. */
-function findViolation(holdsForStep) {
-  return steps.find((step) => !holdsForStep(step))?.label ?? null;
+function findViolation(isValidStep) {
+  return steps.find((step) => !isValidStep(step))?.label ?? null;
 }
 
 function isSameJson(first, second) {
@@ -101,9 +101,9 @@ function replayEvents(events) {
 }
 
 test.each(Object.keys(ACTIONS))("the sequences hold legal and illegal calls of %s", (name) => {
-  const verdicts = steps.filter((step) => step.name === name).map((step) => step.isAllowed);
+  const outcomes = steps.filter((step) => step.name === name).map((step) => step.isAllowed);
 
-  expect(new Set(verdicts)).toEqual(new Set([true, false]));
+  expect(new Set(outcomes)).toEqual(new Set([true, false]));
 });
 
 test("the services refuse exactly the actions that the model refuses", () => {
@@ -117,51 +117,51 @@ test("every refusal names a rule, not a storage failure", () => {
 });
 
 test("a refused action changes nothing", () => {
-  const holds = ({ error, before, after }) => !error || isSameJson(before, after);
+  const isValidStep = ({ error, before, after }) => !error || isSameJson(before, after);
 
-  expect(findViolation(holds)).toBeNull();
+  expect(findViolation(isValidStep)).toBeNull();
 });
 
 test("the stored records equal the model's", () => {
-  const holds = ({ after, expected }) =>
+  const isValidStep = ({ after, expected }) =>
     TABLES.every((table) => matchesModel(table, after[table.name], expected[table.name]));
 
-  expect(findViolation(holds)).toBeNull();
+  expect(findViolation(isValidStep)).toBeNull();
 });
 
 test("no cell holds two aliquots", () => {
-  const holds = ({ after }) => {
+  const isValidStep = ({ after }) => {
     const stored = after.aliquots.filter((row) => row.status !== "consumed");
     const cellKeys = stored.map((row) => `${row.box_id} ${row.row_index} ${row.col_index}`);
     return new Set(cellKeys).size === stored.length;
   };
 
-  expect(findViolation(holds)).toBeNull();
+  expect(findViolation(isValidStep)).toBeNull();
 });
 
 test("each change logs one event per aliquot", () => {
-  const holds = ({ after, expected }) =>
+  const isValidStep = ({ after, expected }) =>
     isSameJson(
       after.custody_events.map((row) => `${row.aliquot_id} ${row.type}`).sort(),
       expected.events.map((event) => `${event.aliquotId} ${event.type}`).sort(),
     );
 
-  expect(findViolation(holds)).toBeNull();
+  expect(findViolation(isValidStep)).toBeNull();
 });
 
 test("no earlier event changes", () => {
-  const holds = ({ before, after }) =>
+  const isValidStep = ({ before, after }) =>
     isSameJson(before.custody_events, after.custody_events.slice(0, before.custody_events.length));
 
-  expect(findViolation(holds)).toBeNull();
+  expect(findViolation(isValidStep)).toBeNull();
 });
 
 test("replaying an aliquot's events gives its status and volume", () => {
-  const holds = ({ after }) =>
+  const isValidStep = ({ after }) =>
     [...replayEvents(after.custody_events)].every(([aliquotId, { status, volume }]) => {
       const row = after.aliquots.find((aliquot) => aliquot.id === aliquotId);
       return row ? row.status === status && row.volume === volume : status === "deleted";
     });
 
-  expect(findViolation(holds)).toBeNull();
+  expect(findViolation(isValidStep)).toBeNull();
 });

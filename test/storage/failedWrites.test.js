@@ -52,12 +52,15 @@ const WRITE_ACTIONS = [
   [boxService.deleteBox, ({ emptyBox }) => ({ boxId: emptyBox.id })],
   [createSample, () => ({ name: "New", barcode: "NEW" })],
   [updateSample, ({ sample }) => ({ sampleId: sample.id, name: "New", barcode: "NEW" })],
-  [deleteSample, ({ spentSample }) => ({ sampleId: spentSample.id })],
+  [deleteSample, ({ consumedSample }) => ({ sampleId: consumedSample.id })],
   [createAliquots, (records) => buildIntake(records, listCells({ rows: 2, cols: 2 }))],
   [createAliquotInNextCell, (records) => ({ ...buildIntake(records), barcode: "NEW" })],
   [updateAliquot, ({ stored }) => ({ aliquotId: stored.id, volume: 5, volumeUnit: "µL" })],
   [deleteAliquots, ({ stored, checkedOut }) => ({ aliquotIds: [stored.id, checkedOut.id] })],
-  [custodyService.checkOutAliquots, ({ stored }) => ({ aliquotIds: [stored.id], holder: "Ana" })],
+  [
+    custodyService.checkOutAliquots,
+    ({ stored }) => ({ aliquotIds: [stored.id], holder: "Bench 1" }),
+  ],
   [
     custodyService.returnAliquots,
     ({ checkedOut }) => ({ returns: [{ aliquotId: checkedOut.id }] }),

@@ -23,8 +23,8 @@ async function prepareActions() {
   const cells = listCells({ rows: 2, cols: 5 });
   const aliquots = await createAliquots(context, { ...intake, cells });
   const actions = aliquots.flatMap(({ id: aliquotId }) => [
-    () => checkOutAliquots(context, { aliquotIds: [aliquotId], holder: "Ana" }),
-    () => checkOutAliquots(context, { aliquotIds: [aliquotId], holder: "Ben" }),
+    () => checkOutAliquots(context, { aliquotIds: [aliquotId], holder: "Bench 1" }),
+    () => checkOutAliquots(context, { aliquotIds: [aliquotId], holder: "Bench 3" }),
     () => moveAliquots(context, { moves: [{ aliquotId, boxId, ...CONTESTED_CELL }] }),
     () => createAliquots(context, { ...intake, cells: [CONTESTED_CELL] }),
     () => returnAliquots(context, { returns: [{ aliquotId }] }),
@@ -32,7 +32,7 @@ async function prepareActions() {
   return { context, actions };
 }
 
-function runTogether(actions) {
+function runConcurrently(actions) {
   return Promise.allSettled(actions.map((runAction) => runAction()));
 }
 
@@ -40,8 +40,8 @@ test("fifty overlapping actions give the same inventory as one at a time", async
   const overlapping = await prepareActions();
   const sequential = await prepareActions();
 
-  await runTogether(overlapping.actions);
-  for (const runAction of sequential.actions) await runTogether([runAction]);
+  await runConcurrently(overlapping.actions);
+  for (const runAction of sequential.actions) await runConcurrently([runAction]);
 
   expect(overlapping.actions).toHaveLength(50);
   expect(await dumpInventory(overlapping.context)).toEqual(await dumpInventory(sequential.context));
@@ -50,7 +50,7 @@ test("fifty overlapping actions give the same inventory as one at a time", async
 test("one of twenty overlapping actions on a cell gets it", async () => {
   const { context, actions } = await prepareActions();
 
-  const results = await runTogether(actions);
+  const results = await runConcurrently(actions);
 
   const { aliquots } = await dumpInventory(context);
   expect(aliquots.filter((row) => row.row_index === CONTESTED_CELL.row)).toHaveLength(1);
@@ -61,7 +61,7 @@ test("each overlapping action that succeeds logs one event, and no other does", 
   const { context, actions } = await prepareActions();
   const initialCount = (await dumpInventory(context)).custody_events.length;
 
-  const results = await runTogether(actions);
+  const results = await runConcurrently(actions);
 
   const successCount = results.filter(({ status }) => status === "fulfilled").length;
   expect((await dumpInventory(context)).custody_events).toHaveLength(initialCount + successCount);

@@ -39,7 +39,7 @@ function listValidActions({ context, inventory, box }) {
     cells.length > 0 && (() => createAliquots(context, intake)),
     moves.length > 0 && (() => moveAliquots(context, { moves })),
     returns.length > 0 && (() => returnAliquots(context, { returns })),
-    hasStored && (() => checkOutAliquots(context, { aliquotIds: storedIds, holder: "Ana" })),
+    hasStored && (() => checkOutAliquots(context, { aliquotIds: storedIds, holder: "Bench 1" })),
     hasStored && (() => consumeAliquots(context, { aliquotIds: storedIds })),
     hasStored && (() => deleteAliquots(context, { aliquotIds: storedIds })),
   ].filter(Boolean);

@@ -31,20 +31,24 @@ export async function createSampleInventory(context) {
     barcode: "036000291452",
     notes: "Hemolyzed",
   });
-  const spentSample = await createTestSample(context, { name: "Liver RNA" });
+  const consumedSample = await createTestSample(context, { name: "Liver RNA" });
   const createAliquot = (fields) => createTestAliquot(context, { box, sample, ...fields });
   const dueAt = "2027-01-11T23:00:00.000Z";
   const stored = await createAliquot({ cell: "A1", barcode: "0364418201" });
   const checkedOut = await createAliquot({ cell: "A2", status: "out", dueAt, volume: null });
   const deleted = await createAliquot({ cell: "A3" });
-  await createAliquot({ cell: "A4", status: "consumed", sample: spentSample });
+  await createAliquot({ cell: "A4", status: "consumed", sample: consumedSample });
 
   context.clock.setNow("2027-01-10T17:30:00.000Z");
   const aliquotId = stored.id;
-  await checkOutAliquots(context, { aliquotIds: [aliquotId], holder: "Zoë", purpose: "ELISA" });
+  await checkOutAliquots(context, {
+    aliquotIds: [aliquotId],
+    holder: "Équipe 2",
+    purpose: "ELISA",
+  });
   await returnAliquots(context, { returns: [{ aliquotId, volume: 150 }] });
   await moveAliquots(context, { moves: [{ aliquotId, boxId: box.id, row: 1, col: 2 }] });
   await updateAliquot(context, { aliquotId, barcode: "AB1", volume: 0.1, volumeUnit: "mL" });
   await deleteAliquots(context, { aliquotIds: [deleted.id] });
-  return { ...containers, sample, spentSample, stored, checkedOut };
+  return { ...containers, sample, consumedSample, stored, checkedOut };
 }

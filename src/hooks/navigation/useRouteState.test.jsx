@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 
-import { createStockedDevice } from "../../../test/app/scanning";
+import { createStockedDevice } from "../../../test/app/testDevice";
 import { launchApp, pressControl, resizeWindow, typeText } from "../../../test/app/user";
 
 test.each([

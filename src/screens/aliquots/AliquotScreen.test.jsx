@@ -28,18 +28,27 @@ describe("check-out", () => {
     expect(await readCells()).toEqual({ A1: "1 in" });
   });
 
-  test("keeps its input when the disk is full, and commits once on a double tap", async () => {
-    const { readEvents, setDiskFull } = await startOnAliquot({ A1: "in" });
+  test("keeps its input when the disk is full", async () => {
+    const { readEvents, faults } = await startOnAliquot({ A1: "in" });
     await pressControl("Check out");
     await typeText("Holder", "Bench 1");
-    setDiskFull(true);
+
+    faults.fillDisk();
     await pressControl("Check out");
     expect(screen.getByText(/^This device is full/)).toBeOnTheScreen();
 
-    setDiskFull(false);
+    faults.clearFault();
+    await pressControl("Check out");
+    expect(await readEvents("checkout")).toMatchObject([{ holder: "Bench 1" }]);
+  });
+
+  test("commits once on a double tap", async () => {
+    await startOnAliquot({ A1: "in" });
+    await pressControl("Check out");
+    await typeText("Holder", "Bench 1");
+
     await pressControlTwice("Check out");
 
-    expect(await readEvents("checkout")).toMatchObject([{ holder: "Bench 1" }]);
     expect(screen.getByLabelText("Check-outs: 1")).toBeOnTheScreen();
   });
 
@@ -65,6 +74,15 @@ describe("return", () => {
 
     await pressControl("Mark consumed");
     expect(await readCells()).toEqual({});
+  });
+
+  test("notes a volume above the previous one", async () => {
+    await startOnAliquot({ A1: "out" });
+    await pressControl("Return");
+
+    await typeText("Remaining volume (µL)", "250");
+
+    expect(screen.getByText("That is more than the 200 µL it had before.")).toBeOnTheScreen();
   });
 
   test("asks before it discards a chosen position", async () => {
@@ -141,6 +159,17 @@ describe("move", () => {
     expect(await readCells()).toEqual({ B1: "2 out", C2: "1 in" });
   });
 
+  test("lists the recent boxes first, with their free cells", async () => {
+    await startOnAliquot({ A1: "in" });
+    await pressControl("Move");
+
+    await pressControl("Change box");
+
+    const headings = screen.getAllByRole("heading", { name: /^(Recent boxes|ULT-1)$/ });
+    expect(headings.map((heading) => heading.props.children)).toEqual(["Recent boxes", "ULT-1"]);
+    expect(screen.getAllByRole("button", { name: /^Plasma 2026, .*8 free$/ })).toHaveLength(2);
+  });
+
   test("does not offer the aliquot's own cell in a full box", async () => {
     await startOnAliquot({ A1: "in", A2: "in" }, { rows: 1, cols: 2 });
 
@@ -168,16 +197,29 @@ describe("move", () => {
   });
 });
 
-test("an edit to zero volume is logged, and Keep leaves the aliquot in its cell", async () => {
-  const { readCells } = await startOnAliquot({ A1: "in" });
-  await pressControl("Edit aliquot");
+describe("an edit to zero volume", () => {
+  async function saveZeroVolume() {
+    await pressControl("Edit aliquot");
+    await typeText("Volume", "0");
+    await pressControl("Save");
+    await pressControl("Keep");
+  }
 
-  await typeText("Volume", "0");
-  await pressControl("Save");
-  await pressControl("Keep");
+  test("is logged", async () => {
+    await startOnAliquot({ A1: "in" });
 
-  expect(screen.getByLabelText(/^Volume changed, .*200 → 0 µL$/)).toBeOnTheScreen();
-  expect(await readCells()).toEqual({ A1: "1 in" });
+    await saveZeroVolume();
+
+    expect(screen.getByLabelText(/^Volume changed, .*200 → 0 µL$/)).toBeOnTheScreen();
+  });
+
+  test("leaves the aliquot in its cell after Keep", async () => {
+    const { readCells } = await startOnAliquot({ A1: "in" });
+
+    await saveZeroVolume();
+
+    expect(await readCells()).toEqual({ A1: "1 in" });
+  });
 });
 
 test("a deletion says that it is final, and returns to the map", async () => {

@@ -99,6 +99,16 @@ test("a missing sample and an invalid volume are reported at their fields", asyn
   expect(screen.getByText(/^Enter a number that is 0 or more/)).toBeOnTheScreen();
 });
 
+test("an ambiguous volume is refused with both readings", async () => {
+  await startInBox();
+  await openIntake("A1");
+
+  await typeText("Volume", "1,500");
+  await pressControl("Save");
+
+  expect(screen.getByText("That is ambiguous. Type 1500 or 1.500.")).toBeOnTheScreen();
+});
+
 test("a sample made in place is selected, and the typed values survive", async () => {
   const { readEvents } = await startInBox();
   await pressCell("B2");

@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -6,7 +6,15 @@ import { AXIS_THICKNESS } from "@/components/boxMap/MapAxis";
 import { parseCellLabel } from "@/utils/cell";
 
 import { startInBox } from "../../../test/app/boxScenario";
-import { getCell, MAP_WIDTH, pressCell, pressControl, runAndSettle } from "../../../test/app/user";
+import {
+  enableReducedMotion,
+  getCell,
+  getControl,
+  MAP_WIDTH,
+  pressCell,
+  pressControl,
+  runAndSettle,
+} from "../../../test/app/user";
 
 const VIEWPORT_WIDTH = MAP_WIDTH - AXIS_THICKNESS;
 const SIX_BY_SIX = { rows: 6, cols: 6 };
@@ -129,6 +137,17 @@ test("a drag and a tap hit the right cells after a pinch and a pan", async () =>
 
   expect(await readCells()).toEqual({ J9: "1 in" });
   expect(screen.getByText("Position H5")).toBeOnTheScreen();
+});
+
+test("reduced motion zooms the map without a transition", async () => {
+  await startInBox({ rows: 14, cols: 14 });
+  await enableReducedMotion();
+
+  // No timer runs between the two taps, so a transition would still be at its start.
+  fireEvent.press(getControl("Zoom in"));
+  await tapMap({ x: 1, y: 1 });
+
+  expect(screen.getByText("Position D4")).toBeOnTheScreen();
 });
 
 test("a large box opens centered on the cell that a detail screen points at", async () => {

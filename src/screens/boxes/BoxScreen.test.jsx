@@ -112,9 +112,9 @@ describe("selection", () => {
   });
 
   test("keeps the selection when the disk is full", async () => {
-    const { setDiskFull } = await startInBox({ cells: { A1: "out", A2: "out" } });
+    const { faults } = await startInBox({ cells: { A1: "out", A2: "out" } });
     await pressControl("Select row A");
-    setDiskFull(true);
+    faults.fillDisk();
 
     await pressControl("Return 2");
     expect(screen.getByText(/^This device is full/)).toBeOnTheScreen();

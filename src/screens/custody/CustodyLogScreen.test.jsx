@@ -28,9 +28,13 @@ async function startWithThreeDays() {
   const scenario = await createBoxScenario({ cells: { A1: "in", A2: "in" } });
   const { context, aliquots } = scenario;
   jest.setSystemTime(new Date(2027, 0, 11, 23, 30));
-  await checkOutAliquots(context, { aliquotIds: [aliquots.A1.id], holder: "Ana", purpose: "PCR" });
+  await checkOutAliquots(context, {
+    aliquotIds: [aliquots.A1.id],
+    holder: "Bench 1",
+    purpose: "PCR",
+  });
   jest.setSystemTime(new Date(2027, 0, 12, 9));
-  await checkOutAliquots(context, { aliquotIds: [aliquots.A2.id], holder: "Ben" });
+  await checkOutAliquots(context, { aliquotIds: [aliquots.A2.id], holder: "Bench 3" });
   await launchInLog(scenario);
 }
 
@@ -53,10 +57,10 @@ test("filters combine, and each is removed by its chip", async () => {
   await startWithThreeDays();
 
   await applyFilter("Checked out", "checkbox");
-  await applyFilter("Ana", "radio");
+  await applyFilter("Bench 1", "radio");
   expect(listEventTitles()).toEqual(["Checked out 1"]);
 
-  await pressControl("Remove filter Ana");
+  await pressControl("Remove filter Bench 1");
   // The list recycles its views, so their order in the tree is no longer the order on screen.
   expect(listEventTitles().sort()).toEqual(["Checked out 1", "Checked out 2"]);
 });

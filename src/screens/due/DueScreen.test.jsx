@@ -125,6 +125,21 @@ describe("pending reminders", () => {
     expect(getReminderDates(adapters)).toEqual([TUESDAY_EVENING]);
   });
 
+  test("name no sample, holder or location", async () => {
+    const { adapters } = await launchWithCheckouts([TUESDAY_EVENING], { isPro: true });
+
+    const texts = adapters.notifications.getScheduled().flatMap(({ title, body }) => [title, body]);
+
+    expect(new Set(texts)).toEqual(
+      new Set([
+        "A vial is due back tomorrow",
+        "A vial is due back",
+        "A vial is overdue",
+        "Open Rimebox for details.",
+      ]),
+    );
+  });
+
   test("follow a changed due date", async () => {
     const { adapters } = await launchWithCheckouts([TUESDAY_EVENING]);
     await pressTab("Due");

@@ -3,13 +3,13 @@ import { screen } from "@testing-library/react-native";
 import { listFreezers } from "@/services/freezerService";
 
 import {
-  addDiskFullSwitch,
   createBoxScenario,
   launchInBox,
   pressControlTwice,
   pressMenuItem,
   startInBox,
 } from "../../../test/app/boxScenario";
+import { installStorageFaults } from "../../../test/app/storageFaults";
 import { createTestDevice } from "../../../test/app/testDevice";
 import { getCell, getControl, launchApp, pressControl, typeText } from "../../../test/app/user";
 import { createTestBox, createTestFreezer, createTestRack } from "../../../test/factories";
@@ -18,10 +18,10 @@ const TEMPERATURE_LABEL = "Set temperature (°C)";
 
 async function startInFreezerForm() {
   const { adapters, context } = await createTestDevice({ isPro: true });
-  const setDiskFull = addDiskFullSwitch(adapters);
+  const faults = installStorageFaults(adapters);
   await launchApp(adapters);
   await pressControl("Add freezer");
-  return { setDiskFull, readFreezers: () => listFreezers(context) };
+  return { faults, readFreezers: () => listFreezers(context) };
 }
 
 async function launchInRack(scenario) {
@@ -44,26 +44,46 @@ describe("freezer form", () => {
     expect(await readFreezers()).toEqual([]);
   });
 
-  test("reads a dash as a minus sign, and saves once on a double tap", async () => {
-    const { readFreezers } = await startInFreezerForm();
+  test("reads a dash as a minus sign", async () => {
+    await startInFreezerForm();
+
     await typeText("Name", "ULT-1");
     await typeText(TEMPERATURE_LABEL, "–80");
+    await pressControl("Save");
+
+    expect(getControl(/^ULT-1, −80 °C, 0 racks/)).toBeOnTheScreen();
+  });
+
+  test("saves once on a double tap", async () => {
+    const { readFreezers } = await startInFreezerForm();
+    await typeText("Name", "ULT-1");
 
     await pressControlTwice("Save");
 
     expect(await readFreezers()).toHaveLength(1);
-    expect(getControl(/^ULT-1, −80 °C, 0 racks/)).toBeOnTheScreen();
+  });
+
+  test("names the length limit at the field", async () => {
+    await startInFreezerForm();
+
+    await typeText("Name", "x".repeat(61));
+    await pressControl("Save");
+
+    expect(screen.getByLabelText("Name")).toHaveProp(
+      "accessibilityHint",
+      "Use at most 60 characters.",
+    );
   });
 
   test("keeps its input when the disk is full", async () => {
-    const { readFreezers, setDiskFull } = await startInFreezerForm();
+    const { readFreezers, faults } = await startInFreezerForm();
     await typeText("Name", "LN2");
     await pressControl("−196 °C", "radio");
-    setDiskFull(true);
+    faults.fillDisk();
     await pressControl("Save");
     expect(screen.getByText(/^This device is full/)).toBeOnTheScreen();
 
-    setDiskFull(false);
+    faults.clearFault();
     await pressControl("Save");
 
     expect(await readFreezers()).toMatchObject([{ name: "LN2", tempC: -196 }]);
@@ -136,6 +156,14 @@ describe("deletion", () => {
       await pressControl("OK");
       await pressControl("Back");
     }
+  });
+
+  test("of an empty rack counts its boxes", async () => {
+    await launchInRack(await createBoxScenario());
+
+    await pressMenuItem("Delete rack");
+
+    expect(screen.getByText(/^Its 1 empty box goes with it/)).toBeOnTheScreen();
   });
 
   test("of an empty freezer counts its children, and waits for the confirmation", async () => {

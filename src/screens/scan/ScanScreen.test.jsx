@@ -3,8 +3,10 @@ import { TextInput } from "react-native";
 
 import { listAliquotsByIds } from "@/services/aliquotService";
 
-import { createStockedDevice, getLastAnnouncement, streamFrames } from "../../../test/app/scanning";
+import { streamFrames } from "../../../test/app/scanning";
+import { createStockedDevice } from "../../../test/app/testDevice";
 import {
+  getLastAnnouncement,
   launchApp,
   pressControl,
   pressTab,
@@ -61,7 +63,7 @@ describe("Look up", () => {
     expect(adapters.haptics.getPlayedPatterns()).toEqual(["success"]);
   });
 
-  test("does not reopen a vial that is still in view after going back", async () => {
+  test("does not reopen an aliquot that is still in view after going back", async () => {
     const { adapters } = await openScanTab();
     await streamFrames(adapters, 90, () => [["V1"]]);
     await pressControl("Back");
@@ -83,7 +85,7 @@ describe("Look up", () => {
 });
 
 describe("Check out and Return", () => {
-  test("one confirmation checks out the accepted vials and leaves the rest with their reasons", async () => {
+  test("one confirmation checks out the accepted aliquots and leaves the rest with their reasons", async () => {
     const device = await openScanTab({ statuses: ["in", "in", "consumed"], mode: "Check out" });
     for (const code of ["V1", "V2", "V3", "BOX-1", "FR-1"]) await scanCode(device.adapters, code);
 
@@ -128,7 +130,7 @@ describe("Check out and Return", () => {
     expect(getHeading("Scan vials to return")).toBeOnTheScreen();
   });
 
-  test("a vial that is still in view is read for a newly chosen mode", async () => {
+  test("an aliquot that is still in view is read for a newly chosen mode", async () => {
     const { adapters } = await openScanTab({ statuses: ["out"], mode: "Check out" });
     await scanCode(adapters, "V1");
 

@@ -3,17 +3,14 @@ import { screen } from "@testing-library/react-native";
 import { getBox } from "@/services/boxService";
 import { formatCellLabel } from "@/utils/cell";
 
-import {
-  blockDatabase,
-  buildCodeBounds,
-  createStockedDevice,
-  getLastAnnouncement,
-  streamFrames,
-} from "../../../test/app/scanning";
+import { buildCodeBounds, streamFrames } from "../../../test/app/scanning";
+import { blockDatabase } from "../../../test/app/storageFaults";
+import { createStockedDevice } from "../../../test/app/testDevice";
 import {
   advanceTime,
   getCell,
   getControl,
+  getLastAnnouncement,
   launchApp,
   openBox,
   pressCell,
@@ -96,7 +93,7 @@ describe("Fill box", () => {
     expect(screen.getByText(/^Next: A3 · Plasma lot 7 · 50 µL/)).toBeOnTheScreen();
   });
 
-  test("does not read a vial again that stayed in view while the app was away", async () => {
+  test("does not read an aliquot again that stayed in view while the app was away", async () => {
     const { adapters } = await startFilling();
     await scanCode(adapters, "N1");
     await setAppState("background");
@@ -154,7 +151,7 @@ describe("Check box", () => {
     await createTestAliquot(device.context, { box, sample: device.sample, barcode: "S1" });
   }
 
-  test("ticks off scanned and tapped vials on the map", async () => {
+  test("ticks off scanned and tapped aliquots on the map", async () => {
     const device = await createStockedDevice(["in", "in", "in", "out"]);
     await openBoxScanner(device, /^Check box/);
 
@@ -197,7 +194,7 @@ describe("Check box", () => {
     expect(screen.getByText("3 of 3 found · the box matches its map")).toBeOnTheScreen();
   });
 
-  test("Put back offers the cell and volume that a consumed vial had", async () => {
+  test("Put back offers the cell and volume that a consumed aliquot had", async () => {
     const device = await createStockedDevice(["consumed", "consumed"]);
     await reviewScans(device, ["V2"]);
 

@@ -4,14 +4,12 @@ import { refetchInventory } from "@/hooks/queries/queryClient";
 import { listDueAliquots } from "@/services/aliquotService";
 import { checkOutAliquots } from "@/services/custodyService";
 
-import {
-  blockDatabase,
-  createStockedDevice,
-  getLastAnnouncement,
-} from "../../../test/app/scanning";
+import { blockDatabase } from "../../../test/app/storageFaults";
+import { createStockedDevice } from "../../../test/app/testDevice";
 import {
   advanceTime,
   getControl,
+  getLastAnnouncement,
   launchApp,
   pressControl,
   pressTab,
@@ -59,7 +57,7 @@ test("shows recent aliquots until something is typed, and again once it is clear
   expect(listResultTitles()).toHaveLength(2);
 });
 
-test("a slow answer does not replace the answer to newer text", async () => {
+test("a slow result does not replace the result to newer text", async () => {
   await openSearch(await createPlasmaAndSerum());
   await typeQuery("serum");
   const resumeDatabase = blockDatabase();
@@ -71,7 +69,7 @@ test("a slow answer does not replace the answer to newer text", async () => {
   expect(listResultTitles()).toEqual(["Serum, aliquot 1"]);
 });
 
-test("a cleared search's answer does not come back while the next one loads", async () => {
+test("a cleared search's result does not come back while the next one loads", async () => {
   await openSearch(await createPlasmaAndSerum());
   await typeQuery("zebrafish");
   await pressControl("Clear search");
@@ -111,14 +109,20 @@ test("loads the next page at the end of the list", async () => {
   expect(screen.getByText("110 aliquots")).toBeOnTheScreen();
 });
 
-test("no matches is announced, and its button opens the scanner in Look up", async () => {
+test("announces that nothing matches", async () => {
+  await openSearch(await createStockedDevice(["in"]));
+
+  await typeQuery("zebrafish");
+
+  expect(getLastAnnouncement()).toBe("No matches");
+});
+
+test("the scan button of No matches opens the scanner in Look up", async () => {
   await launchApp((await createStockedDevice(["in"])).adapters);
   await pressTab("Scan");
   await pressControl("Return", "radio");
   await pressTab("Search");
   await typeQuery("zebrafish");
-  expect(getLastAnnouncement()).toBe("No matches");
-
   await pressControl("Scan a code");
 
   expect(getControl("Look up", "radio")).toBeChecked();
@@ -168,7 +172,10 @@ test("a selected aliquot that was checked out meanwhile is left out of the check
   await pressControl("Select vials");
   await pressControl("Select all");
 
-  await checkOutAliquots(device.context, { aliquotIds: [device.aliquots[0].id], holder: "Ana" });
+  await checkOutAliquots(device.context, {
+    aliquotIds: [device.aliquots[0].id],
+    holder: "Bench 1",
+  });
   await runAndSettle(refetchInventory);
 
   expect(getControl("Check out 1")).toBeEnabled();

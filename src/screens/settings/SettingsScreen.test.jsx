@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { PRODUCT_IDS } from "@/constants/products";
+import { DARK_COLORS, LIGHT_COLORS } from "@/constants/theme";
 
 import { relaunchApp } from "../../../test/app/relaunch";
 import { createTestDevice } from "../../../test/app/testDevice";
@@ -17,7 +18,7 @@ test("keeps the preferences over a restart", async () => {
   await openSettings(adapters);
   await pressControl("Dark", "radio");
   await pressControl(/^Default holder/);
-  await typeText("Holder", "Zoë");
+  await typeText("Holder", "Équipe 2");
   await pressControl("Save");
   await pressControl(/^Reminder time/);
   await pressControl("07:00", "radio");
@@ -26,7 +27,7 @@ test("keeps the preferences over a restart", async () => {
   await pressTab("Settings");
 
   expect(getControl("Dark", "radio")).toBeChecked();
-  expect(getControl("Default holder, Zoë")).toBeOnTheScreen();
+  expect(getControl("Default holder, Équipe 2")).toBeOnTheScreen();
   expect(getControl("Reminder time, 07:00")).toBeOnTheScreen();
 });
 
@@ -76,4 +77,26 @@ test("restores a subscription that was bought on another device", async () => {
 
   expect(screen.getByText("Monthly · paid until 10 February 2027")).toBeOnTheScreen();
   expect(getControl("Manage subscription")).toBeOnTheScreen();
+});
+
+test.each([
+  ["Light", LIGHT_COLORS],
+  ["Dark", DARK_COLORS],
+])("applies the %s appearance", async (name, colors) => {
+  await openSettings((await createTestDevice()).adapters);
+
+  await pressControl(name, "radio");
+
+  expect(screen.getByRole("heading", { name: "Settings" })).toHaveStyle({ color: colors.text });
+});
+
+test.each([
+  ["that the inventory is only on the device", /^Your inventory is not in any cloud/],
+  ["the privacy statement", /^No account, no analytics/],
+  ["the medical notice", /not a medical or diagnostic device/],
+  ["the version", /^Rimebox \d+\.\d+\.\d+$/],
+])("shows %s", async (_, expectedText) => {
+  await openSettings((await createTestDevice()).adapters);
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
