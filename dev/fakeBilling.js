@@ -101,8 +101,6 @@ export function createFakeBilling({
       if (switches.expired !== wasExpired) notifyListeners();
     },
 
-    hasPendingPurchase: () => pendingProduct !== null,
-
     approvePendingPurchase() {
       if (!pendingProduct) return;
       grantProduct(pendingProduct);

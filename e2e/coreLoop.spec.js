@@ -53,7 +53,7 @@ async function runCoreLoop(app) {
   await app.tapCell("C1");
 }
 
-test("a new user's first vials and their history survive a restart", async ({ app, page }) => {
+test("a new user's first aliquots and their history survive a restart", async ({ app, page }) => {
   await runCoreLoop(app);
 
   await expect(page.getByLabel(/^Returned, .*A2 → C1, Volume 200 → 40 µL$/)).toBeVisible();

@@ -32,7 +32,7 @@ test.beforeEach(async ({ app, page }) => {
   await app.loadDemoLab();
 });
 
-test("finding a vial's cell from its label takes 1 tap", async ({ app }) => {
+test("finding an aliquot's cell from its label takes 1 tap", async ({ app }) => {
   await app.tapTab("Scan");
   await app.scanCode("0364418207");
 
@@ -40,7 +40,7 @@ test("finding a vial's cell from its label takes 1 tap", async ({ app }) => {
   expect(app.getTapCount()).toBe(1);
 });
 
-test("checking out one vial, due tomorrow, takes 4 taps", async ({ app }) => {
+test("checking out one aliquot, due tomorrow, takes 4 taps", async ({ app }) => {
   await openPlasmaBox(app);
 
   await app.tapCell("B3");
@@ -52,7 +52,7 @@ test("checking out one vial, due tomorrow, takes 4 taps", async ({ app }) => {
   expect(app.getTapCount()).toBe(4);
 });
 
-test("returning one vial from Due takes 2 taps", async ({ app }) => {
+test("returning one aliquot from Due takes 2 taps", async ({ app }) => {
   await app.tapTab("Due");
   app.resetTapCount();
 
@@ -63,13 +63,13 @@ test("returning one vial from Due takes 2 taps", async ({ app }) => {
   expect(app.getTapCount()).toBe(2);
 });
 
-test("checking out 10 scanned vials takes 3 taps", async ({ app }) => {
+test("checking out 10 scanned aliquots takes 3 taps", async ({ app }) => {
   await checkOutByScanning(app);
 
   expect(app.getTapCount()).toBe(3);
 });
 
-test("returning 10 scanned vials takes 2 taps", async ({ app, page }) => {
+test("returning 10 scanned aliquots takes 2 taps", async ({ app, page }) => {
   await checkOutByScanning(app);
   // The scanner reads a code again once it has been out of view for two seconds.
   await page.waitForTimeout(2500);
@@ -83,7 +83,7 @@ test("returning 10 scanned vials takes 2 taps", async ({ app, page }) => {
   expect(app.getTapCount()).toBe(2);
 });
 
-test("logging 10 barcoded vials with their volume takes 4 taps", async ({ app }) => {
+test("logging 10 barcoded aliquots with their volume takes 4 taps", async ({ app }) => {
   await openPlasmaBox(app);
 
   await app.tapControl("Scan vials");
@@ -97,7 +97,7 @@ test("logging 10 barcoded vials with their volume takes 4 taps", async ({ app })
   expect(app.getTapCount()).toBe(4);
 });
 
-test("logging 10 unlabelled vials with their volume takes 5 taps", async ({ app }) => {
+test("logging 10 unlabelled aliquots with their volume takes 5 taps", async ({ app }) => {
   await openPlasmaBox(app);
 
   await app.tapControl("Add aliquots");

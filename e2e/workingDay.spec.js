@@ -8,7 +8,7 @@ const MISPLACED_BARCODE = BARCODES[39];
 // The scanner reads a code again once it has been out of view for two seconds.
 const RESCAN_DELAY_MS = 2500;
 
-async function logVials(app) {
+async function logAliquots(app) {
   await app.tapControl("Scan vials");
   await app.tapControl(/^Fill box/);
   await app.tapControl("New sample");
@@ -45,7 +45,7 @@ async function runAssay(app) {
   await expect(app.getText("38 of 81")).toBeVisible();
 }
 
-async function findMisplacedVial(app) {
+async function findMisplacedAliquot(app) {
   await app.tapControl("Back");
   await app.tapControl("Add a box in slot 2");
   await app.fillField("Name", "Overflow");
@@ -102,9 +102,9 @@ test("a day's work is all there after an export and a restore", async ({ app, pa
   test.slow();
   await app.openApp();
   await setUpFirstBox(app, { freezerName: "ULT-1", rackName: "Rack B", boxName: "Plasma 2026" });
-  await logVials(app);
+  await logAliquots(app);
   await runAssay(app);
-  await findMisplacedVial(app);
+  await findMisplacedAliquot(app);
   await upgradeAndMoveRack(app);
 
   await restoreOnEmptyInstall(app, await exportArchive(app));

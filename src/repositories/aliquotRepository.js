@@ -51,6 +51,12 @@ export function findCheckedOutAliquots(executor, { limit, offset }) {
   );
 }
 
+export function findDueDates(executor) {
+  return executor.getAll(
+    "SELECT id, status, due_at AS dueAt FROM aliquots WHERE status = 'out' AND due_at IS NOT NULL",
+  );
+}
+
 export async function countCheckedOutAliquots(executor) {
   const row = await executor.getFirst(
     "SELECT count(*) AS checkedOutCount FROM aliquots WHERE status = 'out'",

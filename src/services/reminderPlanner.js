@@ -3,49 +3,58 @@ import { addDays, max, min, set } from "date-fns";
 /** iOS keeps 64 pending notifications and silently drops the rest. */
 const MAX_PENDING_REMINDERS = 60;
 
-// An occurrence is `{ date, kind, aliquotId }`: one reason to notify about one aliquot.
+// A batch is `{ dueAt, aliquotCount, aliquotId }`: the aliquots that share a due date, and the id
+// of the first. An occurrence is a batch with the `date` and `kind` of one reason to notify.
 
 function setLocalHour(date, hours) {
   return set(date, { hours, minutes: 0, seconds: 0, milliseconds: 0 });
 }
 
-function listDueOccurrences(aliquots) {
-  return aliquots.map(({ id, dueAt }) => ({ date: dueAt, kind: "due", aliquotId: id }));
+function groupByKey(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    if (!groups.has(getKey(item))) groups.set(getKey(item), []);
+    groups.get(getKey(item)).push(item);
+  }
+  return [...groups.values()];
 }
 
-function listDayBeforeOccurrences(aliquots, reminderHour) {
-  return aliquots.map(({ id, dueAt }) => ({
-    date: setLocalHour(addDays(dueAt, -1), reminderHour),
-    kind: "dueTomorrow",
-    aliquotId: id,
+function listBatches(aliquots) {
+  const dueAliquots = aliquots.filter(({ status, dueAt }) => status === "out" && dueAt !== null);
+  return groupByKey(dueAliquots, ({ dueAt }) => dueAt).map((group) => ({
+    dueAt: new Date(group[0].dueAt),
+    aliquotCount: group.length,
+    aliquotId: group[0].id,
   }));
 }
 
-function listOverdueOccurrences(aliquots, reminderHour, now) {
-  const firstDay = max([now, min(aliquots.map(({ dueAt }) => dueAt))]);
+function listDueOccurrences(batches) {
+  return batches.map((batch) => ({ ...batch, date: batch.dueAt, kind: "due" }));
+}
+
+function listDayBeforeOccurrences(batches, reminderHour) {
+  return batches.map((batch) => ({
+    ...batch,
+    date: setLocalHour(addDays(batch.dueAt, -1), reminderHour),
+    kind: "dueTomorrow",
+  }));
+}
+
+function listOverdueOccurrences(batches, reminderHour, now) {
+  const firstDay = max([now, min(batches.map(({ dueAt }) => dueAt))]);
   // One extra day, because reminderHour may already have passed on firstDay.
   return Array.from({ length: MAX_PENDING_REMINDERS + 1 }, (_, dayIndex) => {
     const date = setLocalHour(addDays(firstDay, dayIndex), reminderHour);
-    return aliquots
+    return batches
       .filter(({ dueAt }) => dueAt < date)
-      .map(({ id }) => ({ date, kind: "overdue", aliquotId: id }));
+      .map((batch) => ({ ...batch, date, kind: "overdue" }));
   }).flat();
-}
-
-function groupByTime(occurrences) {
-  const groups = new Map();
-  for (const occurrence of occurrences) {
-    const time = occurrence.date.getTime();
-    if (!groups.has(time)) groups.set(time, []);
-    groups.get(time).push(occurrence);
-  }
-  return [...groups.values()];
 }
 
 function mergeOccurrences(occurrences) {
   const [first] = occurrences;
   const kind = occurrences.every((other) => other.kind === first.kind) ? first.kind : "mixed";
-  const aliquotCount = occurrences.length;
+  const aliquotCount = occurrences.reduce((sum, other) => sum + other.aliquotCount, 0);
   const aliquotId = aliquotCount === 1 ? first.aliquotId : null;
   // The id covers all content, so a reminder whose content changes gets a new id.
   const id = [first.date.getTime(), kind, aliquotId ?? aliquotCount].join("_");
@@ -58,17 +67,16 @@ function mergeOccurrences(occurrences) {
  * "mixed" when several kinds fall on one instant. `aliquotId` is null if `aliquotCount` exceeds 1.
  */
 export function planReminders({ aliquots, isPro, reminderHour, now }) {
-  const dueAliquots = aliquots
-    .filter(({ status, dueAt }) => status === "out" && dueAt !== null)
-    .map(({ id, dueAt }) => ({ id, dueAt: new Date(dueAt) }));
-  if (dueAliquots.length === 0) return [];
+  const batches = listBatches(aliquots);
+  if (batches.length === 0) return [];
 
   const occurrences = [
-    ...listDueOccurrences(dueAliquots),
-    ...(isPro ? listDayBeforeOccurrences(dueAliquots, reminderHour) : []),
-    ...(isPro ? listOverdueOccurrences(dueAliquots, reminderHour, now) : []),
+    ...listDueOccurrences(batches),
+    ...(isPro ? listDayBeforeOccurrences(batches, reminderHour) : []),
+    ...(isPro ? listOverdueOccurrences(batches, reminderHour, now) : []),
   ];
-  return groupByTime(occurrences.filter(({ date }) => date > now))
+  const futureOccurrences = occurrences.filter(({ date }) => date > now);
+  return groupByKey(futureOccurrences, ({ date }) => date.getTime())
     .map(mergeOccurrences)
     .sort((first, second) => first.date - second.date)
     .slice(0, MAX_PENDING_REMINDERS);

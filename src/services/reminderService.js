@@ -1,14 +1,9 @@
-import { findCheckedOutAliquots } from "@/repositories/aliquotRepository";
+import { findDueDates } from "@/repositories/aliquotRepository";
 import { planReminders } from "@/services/reminderPlanner";
 import { runExclusiveTask } from "@/utils/taskQueue";
 
-/** SQLite reads a negative LIMIT as unlimited. */
-const ALL_ROWS = { limit: -1, offset: 0 };
-
 async function buildReminderPlan(context, reminderHour) {
-  const aliquots = await context.database.runQuery((executor) =>
-    findCheckedOutAliquots(executor, ALL_ROWS),
-  );
+  const aliquots = await context.database.runQuery(findDueDates);
   return planReminders({ aliquots, isPro: context.isPro(), reminderHour, now: context.getNow() });
 }
 

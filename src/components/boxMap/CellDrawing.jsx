@@ -6,7 +6,7 @@ import { listEmptyCells } from "@/utils/cell";
 import { isOverdue } from "@/utils/dueDate";
 import { buildCheckMarksPath, buildCirclesPath, buildHatchPath } from "@/utils/mapPaths";
 
-export const CELL_RADIUS_RATIO = 0.44;
+const CELL_RADIUS_RATIO = 0.44;
 const DIMMED_OPACITY = 0.4;
 const SELECTED_RADIUS_RATIO = 0.37;
 

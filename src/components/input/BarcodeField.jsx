@@ -2,7 +2,7 @@ import { FormTextField } from "@/components/input/TextField";
 import { openSheet } from "@/hooks/store/overlayStore";
 import { getText } from "@/utils/locale";
 
-export function BarcodeField({ form, ...props }) {
+export function BarcodeField({ form }) {
   const scanAction = {
     icon: "barcode-scan",
     label: getText("scanner.scanBarcode"),
@@ -15,7 +15,6 @@ export function BarcodeField({ form, ...props }) {
       label={getText("field.barcode")}
       isCode
       action={scanAction}
-      {...props}
     />
   );
 }

@@ -18,9 +18,8 @@ export function useAliquotEvents(aliquotId) {
   return usePagedServiceQuery("events", listCustodyEvents, { aliquotId });
 }
 
-export function useCustodyLog(filters, { isEnabled }) {
+export function useCustodyLog(filters) {
   return usePagedServiceQuery("events", listCustodyEvents, filters, {
-    enabled: isEnabled,
     placeholderData: keepPreviousData,
   });
 }

@@ -1,7 +1,8 @@
 import { useInfiniteQuery, useMutation, useQuery } from "@tanstack/react-query";
-import { useMemo } from "react";
+import { useContext, useMemo } from "react";
 
 import { useAdapters } from "@/contexts/AdaptersContext";
+import { LiveQueriesContext } from "@/contexts/LiveQueriesContext";
 import { handleInventoryWrite, INVENTORY_KEY } from "@/hooks/queries/queryClient";
 import { useDatabaseStore } from "@/hooks/store/databaseStore";
 import { useEntitlementStore } from "@/hooks/store/entitlementStore";
@@ -17,11 +18,13 @@ export function useServiceContext() {
 }
 
 /** Reads through `service(context, input)`. `queryName` and `input` make up the query key. */
-export function useServiceQuery(queryName, service, input, options) {
+export function useServiceQuery(queryName, service, input, { enabled = true, ...options } = {}) {
   const context = useServiceContext();
+  const isLive = useContext(LiveQueriesContext);
   return useQuery({
     queryKey: [INVENTORY_KEY, queryName, input],
     queryFn: () => service(context, input),
+    enabled: enabled && isLive,
     ...options,
   });
 }
@@ -31,14 +34,21 @@ function flattenPages({ pages }) {
 }
 
 /** Reads a paged service. `data` is the first page with the `items` of every loaded page. */
-export function usePagedServiceQuery(queryName, service, input, options) {
+export function usePagedServiceQuery(
+  queryName,
+  service,
+  input,
+  { enabled = true, ...options } = {},
+) {
   const context = useServiceContext();
+  const isLive = useContext(LiveQueriesContext);
   return useInfiniteQuery({
     queryKey: [INVENTORY_KEY, queryName, input],
     queryFn: ({ pageParam }) => service(context, { ...input, cursor: pageParam }),
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: flattenPages,
+    enabled: enabled && isLive,
     ...options,
   });
 }

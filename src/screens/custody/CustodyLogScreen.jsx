@@ -12,7 +12,7 @@ import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { ScreenHeader } from "@/components/layout/ScreenHeader";
 import { SPACING } from "@/constants/theme";
 import { useDebouncedValue } from "@/hooks/form/useDebouncedValue";
-import { useIsScreenVisible, useSelectedChildParams } from "@/hooks/navigation/useColumn";
+import { useSelectedChildParams } from "@/hooks/navigation/useColumn";
 import { useRouteState } from "@/hooks/navigation/useRouteState";
 import { useScreenNavigation } from "@/hooks/navigation/useScreenNavigation";
 import { useCustodyLog } from "@/hooks/queries/custodyQueries";
@@ -29,10 +29,7 @@ export function CustodyLogScreen() {
   const [text, setText] = useRouteState("text", "");
   const [filters, setFilters] = useRouteState("filters", NO_LOG_FILTERS);
   const searchText = useDebouncedValue(text);
-  const query = useCustodyLog(
-    { ...filters, text: searchText },
-    { isEnabled: useIsScreenVisible() },
-  );
+  const query = useCustodyLog({ ...filters, text: searchText });
   const activeFilters = listActiveFilters(filters, now);
   const isFiltered = searchText !== "" || activeFilters.length > 0;
 

@@ -13,7 +13,6 @@ import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { SPACING } from "@/constants/theme";
 import { useDebouncedValue } from "@/hooks/form/useDebouncedValue";
 import { useAliquotSelection } from "@/hooks/navigation/useAliquotSelection";
-import { useIsScreenVisible } from "@/hooks/navigation/useColumn";
 import { useAliquotsByIds, useRecentAliquots } from "@/hooks/queries/aliquotQueries";
 import { useInventorySearch } from "@/hooks/queries/searchQueries";
 import { openSheet } from "@/hooks/store/overlayStore";
@@ -76,9 +75,8 @@ function CheckoutBar({ selection }) {
  * first result: a loading query keeps its previous one, which after a cleared field is unrelated.
  */
 function useSearchResult({ text, status }) {
-  const isVisible = useIsScreenVisible();
   const hasCriteria = text !== "" || status !== null;
-  const query = useInventorySearch({ text, status }, { isEnabled: hasCriteria && isVisible });
+  const query = useInventorySearch({ text, status }, { isEnabled: hasCriteria });
   const [resultKey, setResultKey] = useState(null);
   const criteriaKey = hasCriteria ? `${text} ${status}` : null;
   const isLoading = hasCriteria && (query.isPending || query.isPlaceholderData);
