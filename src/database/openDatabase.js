@@ -3,13 +3,15 @@ import { MIGRATIONS } from "@/database/migrations";
 import { RuleError } from "@/errors/RuleError";
 
 // fullfsync makes iOS flush the drive's cache on commit. temp_store keeps rows out of temporary
-// files. journal_size_limit shrinks the WAL again after a restore.
+// files. journal_size_limit shrinks the WAL again after a restore. cache_size (negative: KiB) holds the
+// indexes behind the fill counts and search of 50,000 aliquots, which the 2 MiB default does not.
 const CONNECTION_PRAGMAS = `
   PRAGMA foreign_keys = ON;
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA fullfsync = ON;
   PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = ${-16 * 1024};
   PRAGMA journal_size_limit = ${4 * 1024 * 1024};`;
 
 /** The tables that every schema version has. */

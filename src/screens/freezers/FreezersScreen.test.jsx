@@ -27,3 +27,13 @@ test("reopens a recent box in one tap", async () => {
 
   expect(screen.getByRole("heading", { name: "Plasma 2026" })).toBeOnTheScreen();
 });
+
+test("shows a change that was made while it was out of view", async () => {
+  await startInBox({ cells: { A1: "out" } });
+  await pressControl("Select row A");
+  await pressControl("Return 1");
+
+  await pressTab("Freezers");
+
+  expect(getControl("ULT-1, −80 °C, 1 rack, 11% full")).toBeOnTheScreen();
+});
