@@ -35,8 +35,9 @@ const styles = StyleSheet.create({
   toast: {
     position: "absolute",
     bottom: TOAST_STYLE.bottomMargin,
-    alignSelf: "center",
-    width: "94%",
+    left: SPACING.md,
+    right: SPACING.md,
+    marginHorizontal: "auto",
     maxWidth: 480,
     flexDirection: "row",
     gap: SPACING.lg,

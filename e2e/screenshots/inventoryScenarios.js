@@ -90,6 +90,7 @@ export async function showCustody(app, capture) {
   await app.tapControl("More actions for Aliquot");
   await app.tapControl("Mark consumed");
   await app.tapControl("Mark consumed");
+  await app.getControl("Put back").waitFor();
   await capture("aliquot-consumed");
 }
 

@@ -84,6 +84,6 @@ export function WorkspaceLayout({ state, descriptors, navigation, columnLimit })
 const styles = StyleSheet.create({
   workspace: { flex: 1, flexDirection: "row" },
   narrowColumn: { width: "27%", minWidth: 270, borderRightWidth: 1 },
-  wideColumn: { width: "38%", minWidth: 310, borderRightWidth: 1 },
+  wideColumn: { width: "46%", maxWidth: 420, borderRightWidth: 1 },
   lastColumn: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { isOverdue } from "@/utils/dueDate";
 import { buildCheckMarksPath, buildCirclesPath, buildHatchPath } from "@/utils/mapPaths";
 
 const CELL_RADIUS_RATIO = 0.44;
-const DIMMED_OPACITY = 0.4;
+const DIMMED_OPACITY = 0.55;
 const SELECTED_RADIUS_RATIO = 0.37;
 
 function Circles({ cells, pitch, radiusRatio = CELL_RADIUS_RATIO, fill = "none", ...strokeProps }) {

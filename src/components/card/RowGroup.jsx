@@ -11,12 +11,13 @@ export function RowGroupItem({ isFirst, isLast, children }) {
     <View
       style={[
         styles.item,
-        { backgroundColor: colors.surface, borderColor: colors.divider },
-        isFirst ? styles.first : styles.divided,
+        { backgroundColor: colors.surface },
+        isFirst && styles.first,
         isLast && styles.last,
       ]}
     >
       {children}
+      {!isFirst && <View style={[styles.divider, { backgroundColor: colors.divider }]} />}
     </View>
   );
 }
@@ -37,7 +38,8 @@ export function RowGroup({ children }) {
 
 const styles = StyleSheet.create({
   item: { overflow: "hidden" },
-  divided: { borderTopWidth: 1 },
+  // An overlay, so that a row keeps its height when another is inserted above it.
+  divider: { position: "absolute", top: 0, left: 0, right: 0, height: 1 },
   first: { borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card },
   last: { borderBottomLeftRadius: RADII.card, borderBottomRightRadius: RADII.card },
 });

@@ -2,6 +2,7 @@ import { FlashList } from "@shopify/flash-list";
 import { StyleSheet, View } from "react-native";
 
 import { RowGroupItem } from "@/components/card/RowGroup";
+import { ScrollBody } from "@/components/layout/ScrollBody";
 import { SectionLabel } from "@/components/text/SectionLabel";
 import { SPACING } from "@/constants/theme";
 
@@ -59,6 +60,14 @@ export function SectionedList({
     if (pagedQuery?.hasNextPage) pagedQuery.fetchNextPage({ cancelRefetch: false });
   }
 
+  if (rows.length === 0 && emptyView) {
+    return (
+      <ScrollBody contentStyle={[styles.emptyContent, contentStyle]}>
+        {header}
+        {emptyView}
+      </ScrollBody>
+    );
+  }
   return (
     <FlashList
       data={rows}
@@ -68,7 +77,6 @@ export function SectionedList({
       getItemType={(row) => row.type}
       ListHeaderComponent={header}
       ListFooterComponent={footer || null}
-      ListEmptyComponent={emptyView}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
@@ -81,5 +89,6 @@ export function SectionedList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.lg },
+  emptyContent: { paddingTop: 0 },
   separateCard: { paddingBottom: SPACING.sm },
 });

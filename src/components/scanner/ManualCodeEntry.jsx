@@ -5,6 +5,7 @@ import { IconAction } from "@/components/button/IconAction";
 import { SheetAwareInput } from "@/components/input/SheetAwareInput";
 import { FONTS, RADII, SIZES, SPACING } from "@/constants/theme";
 import { useColors } from "@/contexts/AppearanceContext";
+import { useHasLargeText } from "@/hooks/lifecycle/useHasLargeText";
 import { getText } from "@/utils/locale";
 
 /**
@@ -14,6 +15,7 @@ import { getText } from "@/utils/locale";
  */
 export function ManualCodeEntry({ isActive, autoFocus, onSubmit }) {
   const colors = useColors();
+  const hasLargeText = useHasLargeText();
   const inputRef = useRef(null);
   const textRef = useRef("");
   const shouldRefocusRef = useRef(false);
@@ -35,7 +37,7 @@ export function ManualCodeEntry({ isActive, autoFocus, onSubmit }) {
       <SheetAwareInput
         ref={inputRef}
         aria-label={getText("scanner.typeCode")}
-        placeholder={getText("scanner.typeCode")}
+        placeholder={getText(hasLargeText ? "field.barcode" : "scanner.typeCode")}
         autoFocus={autoFocus}
         autoCapitalize="none"
         spellCheck={false}
