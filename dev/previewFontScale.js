@@ -7,6 +7,7 @@ const INPUT_FONT_SIZE = 16;
 
 /** Imitates the system's text size, which react-native-web ignores. Call it before the first render. */
 export function applyFontScale(fontScale) {
+  if (fontScale === 1) return;
   Dimensions.get("window").fontScale = fontScale;
   const inputRule = `input, textarea { font-size: ${INPUT_FONT_SIZE * fontScale}px !important }`;
   document.head.insertAdjacentHTML("beforeend", `<style>${inputRule}</style>`);

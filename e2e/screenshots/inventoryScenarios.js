@@ -153,3 +153,28 @@ export async function showScanning(app, capture) {
   for (const code of ["0364418227", "0364418207"]) await app.scanCode(code);
   await capture("scan-return");
 }
+
+export async function showPickers(app, capture) {
+  await app.loadDemoLab();
+  await app.tapTab("Due");
+  await app.tapControl(/^HEK293T P12, aliquot 3, /);
+  await app.tapControl("Set due date");
+  await capture("due-date");
+  await app.tapControl(/^Change time/);
+  await capture("time-picker");
+  await app.tapControl("Cancel");
+  await app.tapControl("Close");
+  await app.tapControl("Edit aliquot");
+  await app.tapControl("Scan barcode");
+  await capture("barcode-scan");
+}
+
+export async function showLargeInventory(app, capture) {
+  const options = { aliquotCount: 20_000, seed: 1 };
+  await app.page.evaluate((value) => globalThis.rimebox.loadGeneratedInventory(value), options);
+  await capture("large-freezers");
+  await app.tapControl(/^ULT-1, /);
+  await capture("large-freezer");
+  await app.tapTab("Due");
+  await capture("large-due");
+}

@@ -1,7 +1,9 @@
 import { test } from "../support/fixtures";
 import {
   showCustody,
+  showLargeInventory,
   showMapGestures,
+  showPickers,
   showRecords,
   showScanning,
   showStorage,
@@ -18,6 +20,8 @@ const SCENARIOS = {
   custody: showCustody,
   records: showRecords,
   scanning: showScanning,
+  pickers: showPickers,
+  "large inventory": showLargeInventory,
   settings: showSettings,
   recovery: showRecovery,
 };

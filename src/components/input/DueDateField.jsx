@@ -6,6 +6,7 @@ import { ChipGroup } from "@/components/chip/ChipGroup";
 import { ChoiceChip } from "@/components/chip/ChoiceChip";
 import { CalendarModal, ClockModal } from "@/components/input/DatePickers";
 import { FieldMessage } from "@/components/input/FieldMessage";
+import { usePermission } from "@/hooks/queries/permissionQueries";
 import { useNow } from "@/hooks/store/clockStore";
 import { formatClockTime, formatShortDate, formatWeekdayDate } from "@/utils/displayText";
 import { buildDueAt, listDuePresets } from "@/utils/dueDate";
@@ -14,6 +15,7 @@ import { getText } from "@/utils/locale";
 /** The form's `dueAt`: none, a preset, or a picked day and time. `note` follows the summary. */
 export function DueDateField({ form, note }) {
   const now = useNow();
+  const isReminderDenied = usePermission("notifications").permission === "denied";
   const [openPicker, setOpenPicker] = useState(null);
   const dueAt = useWatch({ control: form.control, name: "dueAt" });
   const options = [{ name: "none", dueAt: null }, ...listDuePresets(now)];
@@ -21,7 +23,7 @@ export function DueDateField({ form, note }) {
   const dueDate = dueAt ? new Date(dueAt) : undefined;
   const summary =
     dueAt &&
-    getText("dueDate.summary", {
+    getText(isReminderDenied ? "dueDate.summaryWithoutReminder" : "dueDate.summary", {
       date: formatWeekdayDate(dueAt, now),
       time: formatClockTime(dueAt),
     });

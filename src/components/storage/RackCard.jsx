@@ -24,7 +24,7 @@ function Slot({ box }) {
 
 /** A rack with one tile for each slot, filled as far as its box is. */
 export function RackCard({ rack, onPress }) {
-  const columnCount = Math.max(MIN_SLOT_COLUMN_COUNT, Math.ceil(Math.sqrt(rack.slotCount * 1.5)));
+  const columnCount = Math.max(MIN_SLOT_COLUMN_COUNT, Math.ceil(Math.sqrt(rack.slotCount)));
   const details = joinDetails(
     getText("count.boxes", { count: rack.boxes.length }),
     getText("count.slots", { count: rack.slotCount }),

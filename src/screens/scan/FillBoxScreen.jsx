@@ -11,6 +11,7 @@ import { FieldCard } from "@/components/layout/RecordFormScreen";
 import { BoxScannerLayout } from "@/components/scanner/BoxScannerLayout";
 import { FullBoxBanner } from "@/components/storage/FullBoxBanner";
 import { AppText } from "@/components/text/AppText";
+import { useAliquotActions } from "@/hooks/actions/useAliquotActions";
 import { useFeedback } from "@/hooks/actions/useFeedback";
 import { useDiscardGuard } from "@/hooks/form/discardGuard";
 import { useIntakePosition } from "@/hooks/form/useIntakePosition";
@@ -50,15 +51,16 @@ function FillScanner({ navigation, position, fields }) {
   const feedback = useFeedback();
   const createAliquot = useCreateAliquotInNextCell();
   const deleteAliquots = useDeleteAliquots();
+  const { offerToConsumeEmpty } = useAliquotActions();
   const sample = useSample(fields.sampleId).data;
-  const [savedCount, setSavedCount] = useState(0);
+  const [savedAliquots, setSavedAliquots] = useState([]);
   // Only the last scan can be undone, so a double tap never deletes two aliquots.
   const [lastAliquot, setLastAliquot] = useState(null);
   const { box, boxId, startCell, cells } = position;
 
   async function saveScan(barcode) {
     const aliquot = await createAliquot({ ...fields, boxId, startCell, barcode });
-    setSavedCount((count) => count + 1);
+    setSavedAliquots((aliquots) => [...aliquots, aliquot]);
     setLastAliquot(aliquot);
     return {
       isAccepted: true,
@@ -68,12 +70,18 @@ function FillScanner({ navigation, position, fields }) {
 
   function undoLastScan() {
     return deleteAliquots({ aliquotIds: [lastAliquot.id] }).then(() => {
-      setSavedCount((count) => count - 1);
+      setSavedAliquots((aliquots) => aliquots.filter((aliquot) => aliquot !== lastAliquot));
       setLastAliquot((aliquot) => (aliquot === lastAliquot ? null : aliquot));
       feedback.signalSuccess(
         getText("fillBox.undone", { cellLabel: formatCellLabel(lastAliquot) }),
       );
     }, feedback.reportError);
+  }
+
+  // A prompt after each scan would need a touch between vials, so it comes once at the end.
+  function finishFilling() {
+    navigation.goBack();
+    offerToConsumeEmpty(savedAliquots);
   }
 
   const undoLabel = lastAliquot
@@ -82,7 +90,7 @@ function FillScanner({ navigation, position, fields }) {
   return (
     <BoxScannerLayout
       title={getText("fillBox.title")}
-      subtitle={joinDetails(box?.name, getText("intake.added", { count: savedCount }))}
+      subtitle={joinDetails(box?.name, getText("intake.added", { count: savedAliquots.length }))}
       onScan={saveScan}
       buttons={[
         <AppButton
@@ -93,7 +101,7 @@ function FillScanner({ navigation, position, fields }) {
           isDisabled={!lastAliquot}
           onPress={undoLastScan}
         />,
-        <AppButton key="done" label={getText("common.done")} onPress={navigation.goBack} />,
+        <AppButton key="done" label={getText("common.done")} onPress={finishFilling} />,
       ]}
     >
       <QueryView query={position.boxQuery} placeholderHeights={[340]}>

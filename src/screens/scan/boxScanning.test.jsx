@@ -125,6 +125,19 @@ describe("Fill box", () => {
     expect(getControl(/^Undo/)).toBeDisabled();
   });
 
+  test("offers to mark the aliquots consumed when a fill with no volume is done", async () => {
+    const device = await createStockedDevice([]);
+    await openBoxScanner(device, /^Fill box/);
+    await pressControl(device.sample.name);
+    await typeText("Volume", "0");
+    await pressControl("Start scanning");
+    await scanCode(device.adapters, "N1");
+
+    await pressControl("Done");
+
+    expect(screen.getByText("Mark consumed?")).toBeOnTheScreen();
+  });
+
   test("continues in the next box with room once the box is full", async () => {
     const device = await createStockedDevice([]);
     await createTestBatch(device.context, { box: device.box, sample: device.sample, count: 11 });
