@@ -12,6 +12,12 @@ import { formatClockTime, formatShortDate, formatWeekdayDate } from "@/utils/dis
 import { buildDueAt, listDuePresets } from "@/utils/dueDate";
 import { getText } from "@/utils/locale";
 
+function describeDueDate(dueAt, now, isReminderDenied) {
+  const params = { date: formatWeekdayDate(dueAt, now), time: formatClockTime(dueAt) };
+  if (new Date(dueAt) <= now) return getText("dueDate.summaryPast", params);
+  return getText(isReminderDenied ? "dueDate.summaryWithoutReminder" : "dueDate.summary", params);
+}
+
 /** The form's `dueAt`: none, a preset, or a picked day and time. `note` follows the summary. */
 export function DueDateField({ form, note }) {
   const now = useNow();
@@ -21,12 +27,7 @@ export function DueDateField({ form, note }) {
   const options = [{ name: "none", dueAt: null }, ...listDuePresets(now)];
   const isCustom = !options.some((option) => option.dueAt === dueAt);
   const dueDate = dueAt ? new Date(dueAt) : undefined;
-  const summary =
-    dueAt &&
-    getText(isReminderDenied ? "dueDate.summaryWithoutReminder" : "dueDate.summary", {
-      date: formatWeekdayDate(dueAt, now),
-      time: formatClockTime(dueAt),
-    });
+  const summary = dueAt && describeDueDate(dueAt, now, isReminderDenied);
 
   function confirmPicker(pickedDueAt) {
     setOpenPicker(null);
